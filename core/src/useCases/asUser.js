@@ -1,0 +1,12 @@
+import { signedOut } from '../refusal.js';
+
+/**
+ * Runs a write in a transaction that holds the user's lock, so one user's writes take turns.
+ * The clock is read after the lock is won: a write that waited is judged by when it ran.
+ */
+export const asUser = ({ store, clock }, userId, write) =>
+  store.transaction(async (tx) => {
+    const user = await tx.lockUser(userId);
+    if (!user) throw signedOut();
+    return write({ tx, user, now: clock.now() });
+  });

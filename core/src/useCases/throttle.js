@@ -1,0 +1,52 @@
+import { HOUR, MINUTE } from '../limits.js';
+import { Refusal } from '../refusal.js';
+
+/** One address gets few guesses. The account's ceiling is high, so a stranger cannot fill it. */
+export const signInLimits = (account, address) => [
+  { key: `sign-in ${account} from ${address}`, most: 10, span: 15 * MINUTE, resets: true },
+  { key: `sign-in ${account}`, most: 200, span: 15 * MINUTE },
+];
+
+/** Guesses at the current password by someone who is already signed in. */
+export const passwordCheckLimits = (userId) => [
+  { key: `password ${userId}`, most: 10, span: 15 * MINUTE, resets: true },
+];
+
+/** Guesses at which plate goes with which transponder. */
+export const verificationLimits = (userId) => [{ key: `verify ${userId}`, most: 20, span: HOUR }];
+
+function throttled(expiresAt, now) {
+  const minutes = Math.max(1, Math.ceil((expiresAt - now) / MINUTE));
+  return new Refusal('throttled', `Too many failed attempts. Try again in ${minutes} min.`);
+}
+
+/**
+ * Runs `attempt` unless a limit is used up, and counts it if it `failed`. Limits are checked
+ * again afterwards, so guesses sent in parallel learn no more than guesses sent in turn.
+ */
+export async function throttle({ store, clock, hasher }, { limits, attempt, failed }) {
+  const counters = limits.map((limit) => ({ ...limit, key: hasher.digest(limit.key) }));
+
+  async function requireAllowance({ forgive }) {
+    const now = clock.now();
+    const keys = counters.map(({ key }) => key);
+    const tallies = await store.findFailures(keys, now);
+    const used = tallies.map((tally) => ({ ...counters[keys.indexOf(tally.key)], ...tally }));
+    const full = used.find(({ failures, most }) => failures >= most);
+    if (full) throw throttled(full.expiresAt, now);
+    for (const { key, resets } of used) if (forgive && resets) await store.clearFailures(key);
+  }
+
+  async function countFailure() {
+    const now = clock.now();
+    for (const { key, most, span } of counters) {
+      const { failures, expiresAt } = await store.addFailure(key, now, now + span);
+      if (failures > most) throw throttled(expiresAt, now);
+    }
+  }
+
+  await requireAllowance({ forgive: false });
+  const outcome = await attempt();
+  await (failed(outcome) ? countFailure() : requireAllowance({ forgive: true }));
+  return outcome;
+}

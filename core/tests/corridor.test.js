@@ -1,0 +1,93 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import fc from 'fast-check';
+import { createCorridor, monthName, monthsBack, zoneNamesOf } from '../src/corridor.js';
+import { DAY, HOUR, MINUTE } from '../src/limits.js';
+import { at, corridor, SEEDED } from './support.js';
+
+const utc = Date.parse;
+const shown = (instant) => corridor.moment(instant, instant);
+
+for (const phoneZone of ['UTC', 'America/Los_Angeles', 'Asia/Kolkata', 'Pacific/Auckland']) {
+  test(`corridor time is the same on a phone in ${phoneZone}`, () => {
+    process.env.TZ = phoneZone;
+    assert.equal(shown(utc('2027-01-06T15:15Z')), '10:15 AM EST');
+    assert.equal(shown(utc('2027-07-06T14:15Z')), '10:15 AM EDT');
+    assert.equal(shown(utc('2027-03-14T06:30Z') + HOUR), '3:30 AM EDT');
+    assert.equal(shown(utc('2027-11-07T05:30Z')), '1:30 AM EDT');
+    assert.equal(shown(utc('2027-11-07T05:30Z') + HOUR), '1:30 AM EST');
+    assert.equal(corridor.fromWall('2027-03-15T07:30'), utc('2027-03-15T11:30Z'));
+    assert.equal(corridor.fromWall('2027-03-14T02:30'), null);
+    assert.equal(corridor.fromWall('2027-11-07T01:30'), utc('2027-11-07T05:30Z'));
+  });
+}
+
+test('a wall time that is not a date has no instant', () => {
+  for (const text of ['', 'soon', '2027-02-30T08:00', '2027-01-06T25:00', 'Invalid Date']) {
+    assert.equal(corridor.fromWall(text), null, text);
+  }
+});
+
+test('a time is given its day when that is not today', () => {
+  const late = at('23:30');
+  assert.equal(corridor.when(late + 29 * MINUTE, late), '11:59 PM');
+  assert.equal(corridor.when(late + 30 * MINUTE, late), 'tomorrow, 12:00 AM');
+  assert.equal(corridor.when(late - DAY, late), 'yesterday, 11:30 PM');
+  assert.equal(corridor.when(late + 2 * DAY, late), 'Fri, Jan 8, 11:30 PM');
+  assert.equal(corridor.nextMidnight(late), late + 30 * MINUTE);
+});
+
+test('ruling 14: months are corridor months', () => {
+  assert.equal(corridor.month(utc('2027-02-01T04:30Z')), '2027-01');
+  assert.deepEqual(corridor.monthWindow('2027-03'), {
+    from: utc('2027-03-01T05:00Z'),
+    to: utc('2027-04-01T04:00Z'),
+  });
+  assert.deepEqual(monthsBack('2027-01', '2026-11'), ['2027-01', '2026-12', '2026-11']);
+  assert.equal(monthName('2027-01'), 'January 2027');
+});
+
+test('a day that starts with a clock change still has a first instant', () => {
+  const santiago = createCorridor({ timeZone: 'America/Santiago', zoneNames: {} });
+  const midnight = santiago.nextMidnight(utc('2024-09-07T20:00Z'));
+  assert.equal(santiago.stamp(midnight), 'Sep 8, 2024, 1:00:00 AM UTC-3');
+});
+
+test('zone names cover both seasons', () => {
+  assert.deepEqual(zoneNamesOf('America/Denver', at('08:00')), { '-420': 'MST', '-360': 'MDT' });
+});
+
+for (const [quirk, options] of [
+  ['writes midnight as 24', { hourCycle: 'h24' }],
+  ['insists on a 12-hour clock', { hourCycle: 'h12' }],
+]) {
+  test(`an engine that ${quirk} gives the same times`, (t) => {
+    const { DateTimeFormat } = Intl;
+    t.mock.method(Intl, 'DateTimeFormat', function (locale, { hour12, ...rest }) {
+      return new DateTimeFormat(locale, { ...rest, ...options });
+    });
+    const quirky = createCorridor({ timeZone: corridor.timeZone, zoneNames: {} });
+    const walls = ['00:10', '12:10', '23:10'].map((time) => quirky.toWall(at(time)));
+    assert.deepEqual(walls, ['2027-01-06T00:10', '2027-01-06T12:10', '2027-01-06T23:10']);
+  });
+}
+
+test("any instant's clock time agrees with Intl, and reads back to the same wall time", () => {
+  const reference = new Intl.DateTimeFormat('en-US', {
+    timeZone: corridor.timeZone,
+    hour: 'numeric',
+    minute: '2-digit',
+    timeZoneName: 'short',
+  });
+  const instants = fc
+    .integer({ min: 0, max: 3 * 366 * 24 * 60 })
+    .map((m) => at('00:00') + m * MINUTE);
+  fc.assert(
+    fc.property(instants, (instant) => {
+      assert.equal(shown(instant), reference.format(instant).replace(/\s/g, ' '));
+      const wall = corridor.toWall(instant);
+      assert.equal(corridor.toWall(corridor.fromWall(wall)), wall);
+    }),
+    SEEDED,
+  );
+});
