@@ -1,0 +1,84 @@
+// What each endpoint answers. A field that is not listed here never leaves the server.
+import * as z from 'zod/mini';
+
+const text = z.string();
+const instant = z.string().register(z.globalRegistry, { format: 'date-time' });
+const named = (id, shape) => z.object(shape).register(z.globalRegistry, { id });
+
+const pair = { transponderNumber: text, plate: text, plateState: text };
+
+const user = named('User', {
+  id: text,
+  email: text,
+  name: text,
+  phone: text,
+  biometricEnabled: z.boolean(),
+  hasPassword: z.boolean(),
+  termsAcceptedAt: instant,
+  createdAt: instant,
+});
+
+const vehicle = named('Vehicle', {
+  id: text,
+  userId: text,
+  ...pair,
+  nickname: z.nullable(text),
+  verification: z.enum(['pending', 'verified', 'rejected']),
+  rejectReason: z.nullable(text),
+  createdAt: instant,
+});
+
+const declaration = named('Declaration', {
+  id: text,
+  userId: z.nullable(text),
+  vehicleIds: z.array(text),
+  vehicles: z.array(z.object({ id: text, ...pair })),
+  occupants: z.number(),
+  status: z.enum(['scheduled', 'pending', 'active', 'ended', 'cancelled']),
+  source: z.enum(['now', 'scheduled']),
+  createdAt: instant,
+  startAt: instant,
+  endAt: instant,
+  cancelledAt: z.nullable(instant),
+  extensions: z.array(z.object({ at: instant, oldEndAt: instant, newEndAt: instant })),
+});
+
+export const REPLIES = {
+  user,
+  vehicle,
+  declaration,
+  time: z.object({ serverTime: instant }),
+  health: z.object({ status: z.literal('ok') }),
+  program: z.object({
+    name: text,
+    timeZone: text,
+    websiteUrl: text,
+    zoneNames: z.record(text, text),
+    demo: z.optional(z.boolean()),
+  }),
+  session: z.object({ token: text, user }),
+  home: z.object({
+    vehicles: z.array(vehicle),
+    declarations: z.array(declaration),
+    otherCover: z.array(z.object({ vehicleId: text, startAt: instant, endAt: instant })),
+    asOf: instant,
+  }),
+  vehicleList: z.object({ vehicles: z.array(vehicle) }),
+  declarationPage: z.object({ declarations: z.array(declaration), nextCursor: z.nullable(text) }),
+  historyFilters: z.object({
+    vehicles: z.array(z.object({ id: text, plate: text, deleted: z.boolean() })),
+    months: z.array(text),
+  }),
+  loadedAccount: z.object({ accountNumber: text }),
+  coverage: z.object({ hov: z.boolean(), declarationId: z.nullable(text) }),
+};
+
+export const NO_CONTENT = z.undefined().register(z.globalRegistry, { description: 'Done' });
+
+export const FAILURE = named('Error', {
+  code: text,
+  message: text,
+  field: z.optional(text),
+  earliestStartAt: z.optional(instant),
+  declarationId: z.optional(text),
+});

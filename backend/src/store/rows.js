@@ -1,0 +1,51 @@
+// Column lists and row readers. Aliases keep a vehicle's columns apart from a declaration's.
+
+export const VEHICLE_COLUMNS = [
+  'vehicles.id as vehicleId',
+  'vehicles.userId as vehicleUserId',
+  'vehicles.createdAt as vehicleCreatedAt',
+  'vehicles.transponderNumber',
+  'vehicles.plate',
+  'vehicles.plateState',
+  'vehicles.nickname',
+  'vehicles.verification',
+  'vehicles.rejectReason',
+];
+
+export const toVehicle = (row) => ({
+  id: row.vehicleId,
+  userId: row.vehicleUserId,
+  transponderNumber: row.transponderNumber,
+  plate: row.plate,
+  plateState: row.plateState,
+  nickname: row.nickname,
+  verification: row.verification,
+  rejectReason: row.rejectReason,
+  createdAt: row.vehicleCreatedAt,
+});
+
+export const DECLARATION_COLUMNS = [
+  'declarations.id',
+  'declarations.userId',
+  'declarations.vehicles',
+  'declarations.occupants',
+  'declarations.source',
+  'declarations.createdAt',
+  'declarations.startAt',
+  'declarations.endAt',
+  'declarations.cancelledAt',
+  'declarations.extensions',
+];
+
+export const toDeclaration = (row) => ({
+  id: row.id,
+  userId: row.userId,
+  vehicles: JSON.parse(row.vehicles),
+  occupants: row.occupants,
+  source: row.source,
+  createdAt: row.createdAt,
+  startAt: row.startAt,
+  endAt: row.endAt,
+  cancelledAt: row.cancelledAt,
+  extensions: JSON.parse(row.extensions),
+});

@@ -1,0 +1,94 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { STORES } from '../support/databases.js';
+import { fleetFor } from '../support/instances.js';
+import { REAL_SETTINGS } from '../support/targets.js';
+import { ok } from '../support/world.js';
+
+const ROUNDS = 10;
+const outcomes = (replies) =>
+  replies.map(({ status, body }) => (status < 300 ? 'ok' : body.code)).sort();
+const times = (count, value) => Array(count).fill(value);
+
+for (const [store, createDatabase] of Object.entries(STORES)) {
+  test(`races across instances on ${store}`, async (t) => {
+    const { start, database } = await fleetFor(t, createDatabase, REAL_SETTINGS);
+    const instances = await Promise.all(times(4).map(() => start()));
+    const [first] = instances;
+    const via = (turn, commuter) => instances[turn % instances.length].commuterFor(commuter);
+    const race = (count, act) => Promise.all(times(count).map((_, turn) => act(turn)));
+    const repeat = (name, round) =>
+      t.test(name, async () => {
+        for (let count = 0; count < ROUNDS; count++) await round();
+      });
+
+    await t.test('four instances that start at once migrate once', async () => {
+      for (const instance of instances) ok(await instance.anyone('GET /health'));
+      assert.equal(
+        (await database.select('select * from kysely_migration', 'hov-declare')).length,
+        1,
+      );
+    });
+
+    await repeat('racing declarations give exactly one', async () => {
+      const sam = await first.commuter();
+      const replies = await race(8, (turn) => via(turn, sam).declare(sam.van));
+      assert.deepEqual(outcomes(replies), ['ok', ...times(7, 'vehicle_busy')]);
+      assert.equal((await sam.home()).declarations.length, 1);
+    });
+
+    await repeat('one key applies once', async () => {
+      const sam = await first.commuter();
+      const trips = await race(6, (turn) =>
+        via(turn, sam).declare(sam.van, {}, { key: 'a' }).then(ok),
+      );
+      assert.equal(new Set(trips.map(({ id }) => id)).size, 1);
+      await race(6, (turn) => via(turn, sam).extend(trips[0], 60, { key: 'b' }).then(ok));
+      assert.equal((await sam.read(trips[0])).extensions.length, 1);
+    });
+
+    await repeat('racing adds never give a sixth vehicle', async () => {
+      const [{ pairs }, sam] = [await first.tollAccount(9), await first.register()];
+      const replies = await race(9, (turn) => via(turn, sam).add(pairs[turn]));
+      assert.deepEqual(outcomes(replies), [...times(5, 'ok'), ...times(4, 'vehicle_limit')]);
+    });
+
+    await repeat('racing users never both hold a transponder', async () => {
+      const [{ pairs }, users] = [await first.tollAccount(), await race(4, () => first.register())];
+      const replies = await race(4, (turn) => via(turn, users[turn]).add(pairs[0]));
+      assert.deepEqual(outcomes(replies), ['ok', ...times(3, 'transponder_held')]);
+    });
+
+    await repeat('a takeover and a declaration never both win', async () => {
+      const sam = await first.commuter();
+      const owner = await first.tollSignIn(sam.account);
+      const replies = await Promise.all([via(1, owner).add(sam.van), via(2, sam).declare(sam.van)]);
+      assert.match(outcomes(replies).join(), /^(not_verified,ok|ok,transponder_held)$/);
+    });
+
+    await repeat('two owners who take from each other both succeed', async () => {
+      const accounts = await race(2, () => first.tollAccount());
+      const owners = await race(2, (turn) => first.tollSignIn(accounts[turn]));
+      await race(2, (turn) => owners[turn].add(accounts[1 - turn].pairs[0]).then(ok));
+      const replies = await race(2, (turn) => via(turn, owners[turn]).add(accounts[turn].pairs[0]));
+      assert.deepEqual(outcomes(replies), ['ok', 'ok']);
+    });
+
+    await t.test('a sign-out holds on every instance at once', async () => {
+      const sam = await first.register();
+      await race(4, (turn) => via(turn, sam).home());
+      ok(await sam.call('POST /auth/sign-out'));
+      const replies = await race(4, (turn) => via(turn, sam).call('GET /home'));
+      assert.deepEqual(outcomes(replies), times(4, 'signed_out'));
+    });
+
+    await t.test('failed sign-ins are counted across instances', async () => {
+      const { user } = await first.register();
+      const replies = await race(16, (turn) => instances[turn % 4].signIn(user.email, 'a guess'));
+      assert.deepEqual(outcomes(replies), [
+        ...times(6, 'throttled'),
+        ...times(10, 'wrong_credentials'),
+      ]);
+    });
+  });
+}

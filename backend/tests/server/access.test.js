@@ -1,0 +1,97 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { onEachStore } from '../support/targets.js';
+import { BACK_OFFICE_KEY, ok, PASSWORD, refused } from '../support/world.js';
+
+const OPEN_ROUTES = [
+  'GET /health',
+  'GET /program',
+  'GET /time',
+  'POST /auth/register',
+  'POST /auth/sign-in',
+  'POST /auth/toll-sign-in',
+  'PUT /demo/clock',
+];
+
+onEachStore('access', (world) => {
+  // Taken from the running server, so a new route is covered as soon as it exists.
+  async function allRoutes() {
+    const { paths } = ok(await world.anyone('GET /openapi.json'));
+    return Object.entries(paths).flatMap(([path, methods]) =>
+      Object.keys(methods).map((method) => `${method.toUpperCase()} ${path}`),
+    );
+  }
+  const callWith = (token, route, body) => world.commuterFor({ token }).call(route, body);
+
+  test('every route but the open ones refuses no token and a made-up one', async () => {
+    const open = new Set();
+    for (const route of await allRoutes()) {
+      for (const token of [undefined, 'made-up']) {
+        const { status } = await callWith(token, route.replace(/{\w+}/, 'x'));
+        if (status !== 401) open.add(route);
+      }
+    }
+    assert.deepEqual([...open].sort(), OPEN_ROUTES);
+  });
+
+  test("no route shows or changes one user's records for another", async () => {
+    const [sam, other] = [await world.commuter(2), await world.commuter()];
+    ok(await sam.cancel(ok(await sam.declare(sam.van))));
+    const trip = ok(await sam.declare(sam.van));
+    const before = await sam.home();
+    const idle = sam.vehicles[1];
+    const body = { action: 'cancel', nickname: 'Mine', userId: sam.user.id, id: sam.user.id };
+
+    const routes = (await allRoutes()).filter((route) => !OPEN_ROUTES.includes(route));
+    for (const route of routes) {
+      const intruder = await world.register();
+      const id = route.includes('/vehicles') ? idle.id : trip.id;
+      const sent = route.startsWith('GET') ? undefined : body;
+      const query = { vehicleId: sam.van.id };
+      const reply = await intruder.call(route.replace(/{\w+}/, id), sent, { query });
+      if (route.includes('/back-office')) refused(reply, 401, 'wrong_credentials');
+      else if (route.includes('{id}')) refused(reply, 404, 'not_found');
+      const shown = JSON.stringify(reply.body ?? '');
+      for (const secret of [sam.user.id, sam.van.plate]) assert.ok(!shown.includes(secret), route);
+    }
+    refused(await other.declare([other.van, idle]), 404, 'not_found');
+    assert.deepEqual(await sam.home(), before);
+  });
+
+  test('the back-office key opens nothing else, and a near miss opens nothing', async () => {
+    refused(await callWith(BACK_OFFICE_KEY, 'GET /home'), 401, 'signed_out');
+    for (const key of [BACK_OFFICE_KEY.slice(0, -1), `${BACK_OFFICE_KEY}x`]) {
+      refused(await callWith(key, 'GET /back-office/coverage'), 401, 'wrong_credentials');
+    }
+  });
+
+  test('ruling 21: passwords and tokens are stored hashed', async () => {
+    const sam = await world.register();
+    const [row] = await world.database.select(
+      `select * from users join sessions on user_id = id where id = '${sam.user.id}'`,
+    );
+    assert.match(row.password_hash, /^\$argon2id\$/);
+    for (const secret of [sam.token, PASSWORD]) assert.ok(!JSON.stringify(row).includes(secret));
+  });
+
+  test('ruling 19: a deleted account leaves no personal detail in any table', async () => {
+    const sam = await world.commuter();
+    ok(await sam.declare(sam.van, {}, { key: 'one' }));
+    await world.signIn(sam.user.email, 'a mistake');
+    ok(await sam.call('DELETE /account'));
+    const tables = [
+      'users',
+      'sessions',
+      'vehicles',
+      'declarations',
+      'cover',
+      'idempotency_keys',
+      'failures',
+    ];
+    for (const table of tables) {
+      const rows = JSON.stringify(await world.database.select(`select * from ${table}`));
+      for (const trace of [sam.user.id, sam.user.email, sam.van.id])
+        assert.ok(!rows.includes(trace), table);
+    }
+  });
+});
