@@ -87,7 +87,8 @@ export function newDeclaration({ id, userId, vehicles, occupants, durationMinute
 
 // ── Extend ──
 
-const EXTEND_REFUSALS = {
+/** What each of `extendObstacle`'s codes tells the user. */
+export const EXTEND_REFUSALS = {
   cancelled: 'A cancelled declaration cannot be extended.',
   ended: 'Too late to extend: this declaration has ended.',
   not_started: 'A scheduled declaration can be extended from 15 minutes before its start.',

@@ -1,0 +1,2 @@
+// No browser screen uses a gesture, so the web build leaves the library out.
+export { View as default } from 'react-native';

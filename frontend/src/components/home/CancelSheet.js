@@ -1,0 +1,57 @@
+import { cancel, isLive, statusAt } from '@hov-declare/core/declaration';
+import { useAction } from '../../hooks/useAction';
+import { useHome } from '../../hooks/useHome';
+import { useServerNow } from '../../hooks/useServerNow';
+import strings from '../../i18n/strings';
+import { cancelTrip } from '../../services/homeWrites';
+import { toast } from '../../services/toast';
+import { tones } from '../../theme/theme';
+import { platesOf } from '../../utils/format';
+import AppText from '../AppText';
+import ConfirmSheet from '../ConfirmSheet';
+import { WriteFailure } from '../Failure';
+import Notice from '../Notice';
+
+const words = strings.cancel;
+
+// The server's own rule is tried at this instant, so the sheet cannot promise anything else.
+function outcomeOf(declaration, now, corridor) {
+  if (!isLive(declaration, now)) return [undefined, words.over];
+  const cancelled = cancel(declaration, now);
+  if (statusAt(cancelled, now) === 'cancelled') {
+    return [words.neverStarts, words.neverStartsHint(corridor.moment(declaration.startAt, now))];
+  }
+  const end = corridor.moment(cancelled.endAt, now);
+  return cancelled.endAt === declaration.endAt
+    ? [words.endStays(end), words.endStaysHint]
+    : [words.endsEarly(end), words.endsEarlyHint];
+}
+
+export default function CancelSheet({ declaration, onClose }) {
+  const { sync, corridor, offline } = useHome();
+  const now = useServerNow();
+  const [outcome, hint] = outcomeOf(declaration, now, corridor);
+
+  const action = useAction(async () => {
+    const cancelled = await cancelTrip(sync, declaration);
+    const neverStarts = statusAt(cancelled, now) === 'cancelled';
+    toast(neverStarts ? words.done : words.doneUntil(corridor.when(cancelled.endAt, now)));
+    onClose();
+  });
+
+  return (
+    <ConfirmSheet
+      destructive
+      title={words.title}
+      keepLabel={words.keep}
+      disabled={offline || !outcome}
+      {...{ action, onClose }}
+    >
+      <AppText kind="strong">{platesOf(declaration)}</AppText>
+      <Notice tone={tones.warning} title={outcome}>
+        {hint}
+      </Notice>
+      <WriteFailure error={action.error} />
+    </ConfirmSheet>
+  );
+}

@@ -1,0 +1,83 @@
+import {
+  EXTEND_REFUSALS,
+  extendDeadline,
+  extendObstacle,
+  extensionRoom,
+} from '@hov-declare/core/declaration';
+import { MINUTE, STEP_MINUTES } from '@hov-declare/core/limits';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useAction } from '../../hooks/useAction';
+import { useHome } from '../../hooks/useHome';
+import { useStatusNow } from '../../hooks/useServerNow';
+import strings from '../../i18n/strings';
+import { extendTrip } from '../../services/homeWrites';
+import { toast } from '../../services/toast';
+import { platesOf } from '../../utils/format';
+import AppText from '../AppText';
+import ConfirmSheet from '../ConfirmSheet';
+import Failure, { WriteFailure } from '../Failure';
+import Notice from '../Notice';
+import SpanPicker from '../SpanPicker';
+
+const words = strings.extend;
+const QUICK_MINUTES = [15, 30, 60, 120];
+
+export default function ExtendSheet({ declaration, onClose }) {
+  const { sync, corridor, offline } = useHome();
+  const now = useStatusNow();
+  const [wanted, setWanted] = useState(30);
+  const [endWhenSent, setEndWhenSent] = useState(Infinity);
+  const { endAt } = declaration;
+  const most = extensionRoom(declaration);
+  const minutes = Math.min(wanted, most);
+  const obstacle = extendObstacle(declaration, now);
+
+  const action = useAction(() => {
+    setEndWhenSent(endAt);
+    return extendTrip(sync, declaration, minutes);
+  });
+
+  // It is done when the end has moved, even if the reply that said so was lost.
+  const wasRefused = action.error && !action.error.unanswered;
+  const hasMoved = endAt > endWhenSent && !wasRefused;
+  const finish = useEffectEvent(() => {
+    toast(words.done(corridor.when(endAt, now)));
+    onClose();
+  });
+  useEffect(() => {
+    if (hasMoved) finish();
+  }, [hasMoved]);
+  if (hasMoved) return null;
+
+  return (
+    <ConfirmSheet
+      title={words.title}
+      keepLabel={words.keep}
+      disabled={offline || obstacle}
+      {...{ action, onClose }}
+    >
+      <AppText kind="strong">{platesOf(declaration)}</AppText>
+      {obstacle ? (
+        <Failure error={{ message: EXTEND_REFUSALS[obstacle] }} />
+      ) : (
+        <>
+          <SpanPicker
+            label={words.added}
+            quick={QUICK_MINUTES}
+            value={minutes}
+            least={STEP_MINUTES}
+            most={most}
+            onChange={setWanted}
+          />
+          <Notice title={words.newEnd(corridor.moment(endAt + minutes * MINUTE, now))}>
+            {words.currentEnd(
+              corridor.when(endAt, now),
+              corridor.when(extendDeadline(declaration), now),
+            )}
+          </Notice>
+          <WriteFailure error={action.error} />
+        </>
+      )}
+    </ConfirmSheet>
+  );
+}

@@ -1,0 +1,104 @@
+import { openBrowserAsync } from 'expo-web-browser';
+import { useState } from 'react';
+import AppText from '../components/AppText';
+import ConfirmSheet from '../components/ConfirmSheet';
+import FaceToggle from '../components/FaceToggle';
+import Failure, { WriteFailure } from '../components/Failure';
+import OfflineBanner from '../components/OfflineBanner';
+import Page from '../components/Page';
+import { NotLoaded } from '../components/Placeholder';
+import Row from '../components/Row';
+import { useAuth } from '../context/AuthContext';
+import { useAction } from '../hooks/useAction';
+import { useHome } from '../hooks/useHome';
+import strings from '../i18n/strings';
+import { api } from '../services/api';
+import { toast } from '../services/toast';
+import { tones } from '../theme/theme';
+
+const words = strings.account;
+
+export default function AccountScreen({ navigation }) {
+  const auth = useAuth();
+  const { user, program, offline, sync } = useHome();
+  const [sheet, setSheet] = useState(null);
+  const closeSheet = () => setSheet(null);
+
+  const openWebsite = useAction(() =>
+    openBrowserAsync(program.websiteUrl).catch(() => {
+      throw new Error(words.browserFailed(program.websiteUrl));
+    }),
+  );
+  const signOut = useAction(auth.signOut);
+  const remove = useAction(async () => {
+    await api.deleteAccount();
+    toast(words.removed);
+    await auth.forget();
+  });
+
+  return (
+    <Page inTabs title={words.title} subtitle={user?.email}>
+      <OfflineBanner />
+      {user && program ? (
+        <>
+          <Row
+            icon="person"
+            title={words.details}
+            caption={[user.name, user.phone].filter(Boolean).join(' · ')}
+            onPress={() => navigation.navigate('Details')}
+          />
+          {user.hasPassword ? (
+            <Row
+              icon="key"
+              title={words.changePassword}
+              onPress={() => navigation.navigate('Password')}
+            />
+          ) : (
+            <Row icon="key" title={strings.signIn.password} caption={words.noPassword} />
+          )}
+          <FaceToggle />
+          <Row
+            icon="open-outline"
+            title={words.manageToll}
+            caption={program.name}
+            onPress={openWebsite.run}
+          />
+          <Failure error={openWebsite.error} />
+        </>
+      ) : (
+        <NotLoaded failed={offline} title={words.failed} onRetry={sync.refresh} />
+      )}
+      <Row icon="log-out-outline" title={words.signOut} onPress={() => setSheet('signOut')} />
+      <Row
+        icon="trash-outline"
+        tone={tones.danger}
+        title={words.remove}
+        onPress={() => setSheet('remove')}
+      />
+
+      {sheet === 'signOut' && (
+        <ConfirmSheet
+          title={words.signOutTitle}
+          keepLabel={words.stay}
+          action={signOut}
+          onClose={closeSheet}
+        >
+          <AppText>{words.signOutHint}</AppText>
+        </ConfirmSheet>
+      )}
+      {sheet === 'remove' && (
+        <ConfirmSheet
+          destructive
+          title={words.removeTitle}
+          keepLabel={words.keep}
+          action={remove}
+          disabled={offline}
+          onClose={closeSheet}
+        >
+          <AppText>{words.removeHint}</AppText>
+          {remove.error ? <Failure error={remove.error} /> : <WriteFailure />}
+        </ConfirmSheet>
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,22 @@
+import AccountForm from '../components/AccountForm';
+import strings from '../i18n/strings';
+
+const words = strings.account;
+
+export default function PasswordScreen() {
+  return (
+    <AccountForm
+      title={words.changePassword}
+      doneMessage={words.passwordChanged}
+      initial={{ currentPassword: '', newPassword: '' }}
+      fields={{
+        currentPassword: { label: words.currentPassword, kind: 'password' },
+        newPassword: {
+          label: words.newPassword,
+          kind: 'newPassword',
+          hint: strings.register.passwordHint,
+        },
+      }}
+    />
+  );
+}

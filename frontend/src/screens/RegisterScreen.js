@@ -1,0 +1,40 @@
+import { registration } from '@hov-declare/core/requests';
+import Button from '../components/Button';
+import Failure from '../components/Failure';
+import Field from '../components/Field';
+import LeaveGuard from '../components/LeaveGuard';
+import Page from '../components/Page';
+import Terms from '../components/Terms';
+import { useAuth } from '../context/AuthContext';
+import { useForm } from '../hooks/useForm';
+import strings from '../i18n/strings';
+import { api } from '../services/api';
+
+const words = strings.register;
+
+export default function RegisterScreen({ navigation }) {
+  const { enter } = useAuth();
+  const form = useForm({
+    initial: { name: '', email: '', password: '', phone: '', acceptTerms: false },
+    schema: registration,
+    send: async (details) => enter(await api.register(details), { justRegistered: true }),
+  });
+
+  return (
+    <Page title={words.title} onBack={navigation.goBack}>
+      <Field label={words.name} kind="name" {...form.field('name')} />
+      <Field label={strings.signIn.email} kind="email" {...form.field('email')} />
+      <Field
+        label={strings.signIn.password}
+        kind="newPassword"
+        hint={words.passwordHint}
+        {...form.field('password')}
+      />
+      <Field label={words.phone} kind="phone" {...form.field('phone')} />
+      <Terms {...form.field('acceptTerms')} />
+      <Failure error={form.error} />
+      <Button label={words.submit} icon="person-add" busy={form.busy} onPress={form.submit} />
+      <LeaveGuard isDirty={form.isDirty} />
+    </Page>
+  );
+}

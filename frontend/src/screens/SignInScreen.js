@@ -1,0 +1,70 @@
+import { passwordLogin } from '@hov-declare/core/requests';
+import { useEffect, useEffectEvent } from 'react';
+import Button from '../components/Button';
+import Failure from '../components/Failure';
+import Field from '../components/Field';
+import Notice from '../components/Notice';
+import Page from '../components/Page';
+import Well from '../components/Well';
+import { useAuth } from '../context/AuthContext';
+import { useAction } from '../hooks/useAction';
+import { useForm } from '../hooks/useForm';
+import strings from '../i18n/strings';
+import { api } from '../services/api';
+import { tones } from '../theme/theme';
+
+const words = strings.signIn;
+
+export default function SignInScreen({ navigation }) {
+  const { status, byFace, problem, enter, unlock } = useAuth();
+  const unlocking = useAction(unlock);
+  const form = useForm({
+    initial: { email: '', password: '' },
+    schema: passwordLogin,
+    send: async (login) => enter(await api.signIn(login)),
+  });
+
+  // The face check starts by itself once a launch. After that, only its button asks again.
+  const offerFaceCheck = useEffectEvent(() => byFace && unlocking.run());
+  useEffect(() => {
+    offerFaceCheck();
+  }, []);
+
+  return (
+    <Page
+      title={strings.common.appName}
+      subtitle={words.tagline}
+      emblem={<Well icon="people" size={64} />}
+    >
+      <Notice role="alert" tone={tones.warning} icon="alert-circle">
+        {problem}
+      </Notice>
+      <Field label={words.email} kind="email" {...form.field('email')} />
+      <Field label={words.password} kind="password" {...form.field('password')} />
+      <Failure error={form.error} />
+      <Button label={words.submit} icon="log-in-outline" busy={form.busy} onPress={form.submit} />
+      {status === 'locked' && (
+        <Button
+          look="outline"
+          label={byFace ? words.face : strings.common.retry}
+          icon={byFace ? 'scan' : 'refresh'}
+          busy={unlocking.busy}
+          onPress={unlocking.run}
+        />
+      )}
+      <Button
+        look="outline"
+        label={words.tollLogin}
+        icon="globe-outline"
+        onPress={() => navigation.navigate('TollSignIn')}
+      />
+      <Button
+        compact
+        look="bare"
+        label={words.register}
+        icon="person-add-outline"
+        onPress={() => navigation.navigate('Register')}
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,123 @@
+import { liveForVehicle } from '@hov-declare/core/declaration';
+import { newVehicle } from '@hov-declare/core/requests';
+import { isVerified, samePair, unverifiedReason } from '@hov-declare/core/vehicle';
+import { useState } from 'react';
+import AppText from '../components/AppText';
+import Button from '../components/Button';
+import ConfirmSheet from '../components/ConfirmSheet';
+import { WriteFailure } from '../components/Failure';
+import Field from '../components/Field';
+import LeaveGuard from '../components/LeaveGuard';
+import Notice from '../components/Notice';
+import Page from '../components/Page';
+import StatusBadge from '../components/StatusBadge';
+import { useAction } from '../hooks/useAction';
+import { useForm } from '../hooks/useForm';
+import { useHome } from '../hooks/useHome';
+import { useStatusNow } from '../hooks/useServerNow';
+import strings from '../i18n/strings';
+import { deleteVehicle, saveVehicle } from '../services/homeWrites';
+import { toast } from '../services/toast';
+import { tones } from '../theme/theme';
+
+const words = strings.vehicles;
+
+export default function VehicleFormScreen({ navigation, route }) {
+  const id = route.params?.id;
+  const { sync, home, offline } = useHome();
+  const now = useStatusNow();
+  const [isDeleting, setDeleting] = useState(false);
+  const vehicle = id && home.vehicles.find((candidate) => candidate.id === id);
+  const isInUse = Boolean(vehicle && liveForVehicle(home.declarations, id, now));
+
+  async function save(changes) {
+    const { plate, verification } = await saveVehicle(sync, id, changes);
+    toast(words.outcome(plate, words.status[verification]));
+  }
+  const form = useForm({
+    initial: Object.fromEntries(
+      Object.keys(newVehicle.shape).map((name) => [name, vehicle?.[name] ?? '']),
+    ),
+    schema: newVehicle,
+    send: (typed) =>
+      save(vehicle && samePair(vehicle, typed) ? { nickname: typed.nickname } : typed),
+  });
+  const recheck = useAction(() => save({}));
+  const remove = useAction(() => deleteVehicle(sync, id).then(() => toast(words.removed)));
+
+  return (
+    <Page title={id ? words.edit : words.add} onBack={navigation.goBack}>
+      {vehicle && <StatusBadge large verification={vehicle.verification} />}
+      {vehicle && !isVerified(vehicle) && (
+        <>
+          <AppText>{unverifiedReason(vehicle)}</AppText>
+          <Button
+            compact
+            look="outline"
+            label={words.checkAgain}
+            icon="refresh"
+            disabled={offline}
+            busy={recheck.busy}
+            onPress={recheck.run}
+          />
+          {recheck.error && <WriteFailure error={recheck.error} />}
+        </>
+      )}
+      <Notice icon="lock-closed">{isInUse && words.live}</Notice>
+      <Field
+        label={words.transponder}
+        kind="digits"
+        hint={words.transponderHint}
+        readOnly={isInUse}
+        {...form.field('transponderNumber')}
+      />
+      <Field label={words.plate} kind="code" readOnly={isInUse} {...form.field('plate')} />
+      <Field
+        label={words.state}
+        kind="code"
+        hint={words.stateHint}
+        readOnly={isInUse}
+        {...form.field('plateState')}
+      />
+      <Field
+        label={words.nickname}
+        kind="words"
+        hint={words.optional}
+        {...form.field('nickname')}
+      />
+      <WriteFailure error={form.error} />
+      <Button
+        label={strings.common.save}
+        icon="checkmark-circle"
+        disabled={offline}
+        busy={form.busy}
+        onPress={form.submit}
+      />
+      {vehicle && (
+        <Button
+          compact
+          look="bare"
+          tone={tones.destructive}
+          label={words.remove}
+          icon="trash-outline"
+          disabled={isInUse || offline}
+          onPress={() => setDeleting(true)}
+        />
+      )}
+      {vehicle && isDeleting && (
+        <ConfirmSheet
+          destructive
+          title={words.removeTitle(vehicle.plate)}
+          keepLabel={words.keep}
+          action={remove}
+          disabled={offline}
+          onClose={() => setDeleting(false)}
+        >
+          <AppText>{words.removeHint}</AppText>
+          <WriteFailure error={remove.error} />
+        </ConfirmSheet>
+      )}
+      <LeaveGuard isDirty={form.isDirty} isFinished={form.isDone || Boolean(id && !vehicle)} />
+    </Page>
+  );
+}

@@ -1,0 +1,59 @@
+import { MAX_VEHICLES } from '@hov-declare/core/limits';
+import { isVerified, unverifiedReason, VEHICLE_LIMIT_MESSAGE } from '@hov-declare/core/vehicle';
+import AppText from '../components/AppText';
+import Button from '../components/Button';
+import Notice from '../components/Notice';
+import OfflineBanner from '../components/OfflineBanner';
+import Page from '../components/Page';
+import Row from '../components/Row';
+import StatusBadge from '../components/StatusBadge';
+import VehiclesOrElse from '../components/VehiclesOrElse';
+import { useHome, useRefreshOnFocus } from '../hooks/useHome';
+import strings from '../i18n/strings';
+import { vehicleCaption } from '../utils/format';
+
+const words = strings.vehicles;
+
+export default function VehiclesScreen({ navigation }) {
+  const { home, offline } = useHome();
+  const vehicles = home?.vehicles ?? [];
+  const isFull = vehicles.length >= MAX_VEHICLES;
+  useRefreshOnFocus();
+
+  const footer = vehicles.length > 0 && (
+    <>
+      <Notice icon="information-circle">{isFull && VEHICLE_LIMIT_MESSAGE}</Notice>
+      <Button
+        label={words.add}
+        icon="add-circle"
+        disabled={isFull || offline}
+        onPress={() => navigation.navigate('VehicleForm')}
+      />
+    </>
+  );
+  return (
+    <Page
+      inTabs
+      title={words.title}
+      subtitle={home && words.count(vehicles.length, MAX_VEHICLES)}
+      footer={footer}
+    >
+      <OfflineBanner />
+      <VehiclesOrElse failureTitle={words.failed}>
+        {vehicles.map((vehicle) => (
+          <Row
+            key={vehicle.id}
+            icon="car-sport"
+            role="link"
+            title={`${vehicle.plate} · ${vehicle.plateState}`}
+            caption={vehicleCaption(vehicle)}
+            onPress={() => navigation.navigate('VehicleForm', { id: vehicle.id })}
+          >
+            <StatusBadge verification={vehicle.verification} />
+            {!isVerified(vehicle) && <AppText kind="note">{unverifiedReason(vehicle)}</AppText>}
+          </Row>
+        ))}
+      </VehiclesOrElse>
+    </Page>
+  );
+}

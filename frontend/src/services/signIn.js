@@ -1,0 +1,66 @@
+// The saved sign-in. Each step resolves to `{ status }`: 'signedOut', 'locked' or 'signedIn'.
+import strings from '../i18n/strings';
+import { setApiToken } from './api';
+import { canCheckFace, faceProblem } from './faceCheck';
+import { createHomeSync } from './homeSync';
+import { clearCaches, readCache } from './localCache';
+import { vault } from './vault';
+
+const [OWNER, TOKEN, FACE_GATE] = ['hov-declare.owner', 'hov-declare.token', 'hov-declare.face'];
+const KEYS = [OWNER, TOKEN, FACE_GATE];
+const SIGNED_OUT = { status: 'signedOut' };
+
+// A keychain read can fail once, just after the phone is unlocked. That must not sign anyone out.
+const readSecret = (key) => vault.read(key).catch(() => vault.read(key));
+const unreadable = () => ({ status: 'locked', problem: strings.signIn.keychain });
+
+async function open(userId, token, known) {
+  const sync = createHomeSync(userId, { ...(await readCache(userId)), ...known });
+  setApiToken(token);
+  return { status: 'signedIn', sync };
+}
+
+async function openSaved(checkFace) {
+  await vault.clearIfFirstRun(KEYS);
+  const [userId, isGated] = await Promise.all([readSecret(OWNER), readSecret(FACE_GATE)]);
+  if (!userId) return SIGNED_OUT;
+  if (isGated) {
+    if (!checkFace) return { status: 'locked', byFace: true };
+    const problem = await checkFace();
+    if (problem)
+      return { status: 'locked', byFace: true, problem: strings.face.usePassword(problem) };
+  }
+  const token = await readSecret(TOKEN);
+  return token ? open(userId, token) : SIGNED_OUT;
+}
+
+/** At launch. With face sign-in on, the token stays unread and the result is 'locked'. */
+export const restoreSignIn = () => openSaved().catch(unreadable);
+
+/** Releases the saved token, after the face check if that is on. */
+export const unlockSignIn = () => openSaved(faceProblem).catch(unreadable);
+
+/** Asks for a face at each launch, if the account wants it and this phone can. */
+export const setFaceGate = async (isWanted) =>
+  isWanted && (await canCheckFace()) ? vault.write(FACE_GATE, 'on') : vault.remove(FACE_GATE);
+
+async function saveSignIn(user, token) {
+  // The owner goes first and returns last, so a token is never paired with another user's cache.
+  await vault.remove(OWNER);
+  await vault.write(TOKEN, token);
+  await setFaceGate(user.biometricEnabled);
+  await vault.write(OWNER, user.id);
+}
+
+export async function beginSignIn({ token, user }) {
+  // If the keychain refuses, the sign-in still lasts until the app is closed.
+  await Promise.allSettled([saveSignIn(user, token), clearCaches(user.id)]);
+  return open(user.id, token, { user });
+}
+
+export async function endSignIn(sync) {
+  sync.close();
+  setApiToken(null);
+  await Promise.allSettled([...KEYS.map(vault.remove), clearCaches()]);
+  return SIGNED_OUT;
+}

@@ -1,0 +1,2 @@
+// A phone scales text itself.
+export default 1;
