@@ -2,12 +2,12 @@ import path from 'node:path';
 import { QUIET_EXPO, ROOT, run } from './run.js';
 
 /** `expo export` for one platform, into `output`. `apiUrl` is compiled into the bundle. */
-export function expoExport(platform, output, { apiUrl = '', project = 'frontend' } = {}) {
+export function expoExport(platform, output, { apiUrl = '', project = 'frontend', env } = {}) {
   const args = ['expo', 'export', '--platform', platform, '--output-dir', output];
   // Hermes's compiler is not built for Linux on Arm.
   if (process.platform === 'linux' && process.arch !== 'x64') args.push('--no-bytecode');
   run('npx', args, {
     cwd: path.join(ROOT, project),
-    env: { ...QUIET_EXPO, EXPO_PUBLIC_API_URL: apiUrl },
+    env: { ...QUIET_EXPO, EXPO_PUBLIC_API_URL: apiUrl, ...env },
   });
 }

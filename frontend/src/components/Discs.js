@@ -4,7 +4,7 @@ import styles from '../styles/surfaces.styles';
 /** The faint discs in the top corner of every screen. */
 export default function Discs({ color }) {
   return (
-    <View style={styles.discs}>
+    <View style={styles.overlay}>
       <View style={[styles.largeDisc, { backgroundColor: color }]} />
       <View style={[styles.smallDisc, { backgroundColor: color }]} />
     </View>

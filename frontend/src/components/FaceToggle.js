@@ -34,7 +34,7 @@ export default function FaceToggle() {
           value={user.biometricEnabled}
           disabled={offline || toggle.busy || !(isAvailable || user.biometricEnabled)}
           onValueChange={toggle.run}
-          trackColor={{ true: colors.teal, false: colors.fieldBorder }}
+          trackColor={{ true: colors.teal, false: colors.muted }}
           hitSlop={12}
         />
       }

@@ -1,6 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useKeyboardOpen } from '../hooks/useKeyboardOpen';
 import { useTextScale } from '../hooks/useTextScale';
 import strings from '../i18n/strings';
 import styles from '../styles/Page.styles';
@@ -12,11 +13,12 @@ import Tap from './Tap';
 
 /**
  * A teal band over a white sheet that scrolls and stays clear of the keyboard. A `list` page
- * does its own scrolling. A `footer` stays in sight, unless large text needs the room.
+ * does its own scrolling. A `footer` stays in sight, unless text or the keyboard needs the room.
  */
 export default function Page({ title, subtitle, emblem, onBack, inTabs, list, footer, children }) {
   const insets = useSafeAreaInsets();
   const { isLarge } = useTextScale();
+  const isCramped = useKeyboardOpen() || isLarge;
   const clearance = { paddingBottom: inTabs ? 0 : insets.bottom };
   return (
     // Android draws edge to edge and no longer resizes for the keyboard, so both platforms pad.
@@ -51,10 +53,10 @@ export default function Page({ title, subtitle, emblem, onBack, inTabs, list, fo
             contentContainerStyle={styles.content}
           >
             {children}
-            {isLarge && footer}
+            {isCramped && footer}
           </ScrollView>
         )}
-        {footer && !isLarge && <View style={styles.footer}>{footer}</View>}
+        {footer && !isCramped && <View style={styles.footer}>{footer}</View>}
       </View>
     </KeyboardAvoidingView>
   );

@@ -18,5 +18,16 @@ const LOOKS = {
 
 export default function Toasts() {
   const { top } = useSafeAreaInsets();
-  return <Toast config={LOOKS} topOffset={top + 10} visibilityTime={2500} swipeable={false} />;
+  return (
+    // A toast never takes a tap that was meant for what is under it.
+    <View style={styles.overlay}>
+      <Toast
+        type="note"
+        config={LOOKS}
+        topOffset={top + 10}
+        visibilityTime={2500}
+        swipeable={false}
+      />
+    </View>
+  );
 }

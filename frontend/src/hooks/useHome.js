@@ -10,5 +10,9 @@ export function useHome() {
 
 export function useRefreshOnFocus() {
   const { sync } = useAuth();
-  useFocusEffect(useCallback(() => void sync.refresh(), [sync]));
+  useFocusEffect(
+    useCallback(() => {
+      if (!sync.isReading()) sync.refresh();
+    }, [sync]),
+  );
 }

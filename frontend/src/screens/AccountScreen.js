@@ -57,12 +57,7 @@ export default function AccountScreen({ navigation }) {
             <Row icon="key" title={strings.signIn.password} caption={words.noPassword} />
           )}
           <FaceToggle />
-          <Row
-            icon="open-outline"
-            title={words.manageToll}
-            caption={program.name}
-            onPress={openWebsite.run}
-          />
+          <Row icon="open-outline" title={words.manageToll} onPress={openWebsite.run} />
           <Failure error={openWebsite.error} />
         </>
       ) : (

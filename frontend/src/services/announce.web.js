@@ -5,7 +5,13 @@ region.style.cssText =
   'position:fixed;top:0;width:1px;height:1px;overflow:hidden;clip-path:inset(50%)';
 document.body.append(region);
 
+const SPOKEN_WITHIN_MS = 2000;
+let timer;
+
 /** Has the screen reader say something now. */
 export function announce(text) {
   region.textContent = text;
+  // Left in the page, it could be read again after it had stopped being true.
+  clearTimeout(timer);
+  timer = setTimeout(() => region.replaceChildren(), SPOKEN_WITHIN_MS);
 }

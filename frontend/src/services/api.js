@@ -29,6 +29,8 @@ const http = axios.create({
   baseURL: apiAddress(),
   timeout: 10 * SECOND,
   validateStatus: null,
+  // The API has no cookies, so a browser need not look for one before each request.
+  withXSRFToken: false,
   ...(standIn && { adapter: standIn.adapter }),
 });
 

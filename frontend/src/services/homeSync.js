@@ -98,6 +98,7 @@ export function createHomeSync(userId, { offset, ...cached }) {
     onRefreshed: refreshed.subscribe,
     update,
     refresh,
+    isReading: () => latest > settledUpTo,
     write,
     close() {
       isClosed = true;

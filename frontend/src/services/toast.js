@@ -3,6 +3,6 @@ import { announce } from './announce';
 
 /** A short confirmation, shown and spoken. */
 export function toast(text) {
-  Toast.show({ type: 'note', text1: text });
+  Toast.show({ text1: text });
   announce(text);
 }

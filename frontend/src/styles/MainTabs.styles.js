@@ -5,7 +5,7 @@ export const TAB_BAR_HEIGHT = 58;
 
 export default StyleSheet.create({
   bar: { paddingTop: 2, borderTopColor: colors.hairline, backgroundColor: colors.white },
-  label: { fontSize: 12, lineHeight: 16, fontWeight: '600' },
+  label: { fontFamily: 'System', fontSize: 12, lineHeight: 16, fontWeight: '600' },
   scene: { flex: 1 },
   hidden: { display: 'none' },
 });

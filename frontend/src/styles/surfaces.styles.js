@@ -61,7 +61,7 @@ export default StyleSheet.create({
   placeholderAction: { alignSelf: 'stretch', marginTop: 12 },
 
   // ── Decoration ──
-  discs: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'none' },
+  overlay: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'none' },
   largeDisc: disc(212, -60, -70),
   smallDisc: disc(112, -42, 108),
 });

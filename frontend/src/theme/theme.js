@@ -25,11 +25,8 @@ export const colors = {
 
 const tone = (ink, ground) => ({ ink, ground });
 
-/** Every pairing of text and ground in the app. Each has a contrast of 4.5:1 or more. */
+/** Text on a ground that is not plain white. Each has a contrast of 4.5:1 or more. */
 export const tones = {
-  plain: tone(colors.text, colors.white),
-  muted: tone(colors.muted, colors.white),
-  link: tone(colors.teal, colors.white),
   brand: tone(colors.white, colors.teal),
   info: tone(colors.tealDark, colors.tealTint),
   warning: tone(colors.amberDark, colors.amberTint),

@@ -8,7 +8,13 @@ export default function CardNotes({ notes, ink }) {
   const looks = { ...tones, plain: { ink }, strip: { ink, ground: colors.white } };
   return notes.map(({ tone, text }) => (
     <View key={tone + text} style={[styles.note, { backgroundColor: looks[tone].ground }]}>
-      <AppText kind={tone === 'plain' ? 'note' : 'strongNote'} color={looks[tone].ink} center>
+      <AppText
+        kind={tone === 'plain' ? 'note' : 'strongNote'}
+        color={looks[tone].ink}
+        center
+        textBreakStrategy="balanced"
+        style={styles.noteWords}
+      >
         {text}
       </AppText>
     </View>

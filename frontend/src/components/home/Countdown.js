@@ -25,6 +25,7 @@ function Ring({ to, span, size, color, trail }) {
     <CountdownCircleTimer
       key={`${remaining} of ${span}`}
       isPlaying={false}
+      rotation="counterclockwise"
       duration={span / SECOND}
       initialRemainingTime={remaining / SECOND}
       size={size}

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { useTextScale } from '../../hooks/useTextScale';
 import styles from '../../styles/Hero.styles';
 import { heroes, inverse } from '../../theme/theme';
 import { vehicleCaption } from '../../utils/format';
@@ -14,6 +15,7 @@ const BADGE_ICONS = { active: 'checkmark-circle', pending: 'hourglass' };
 /** A pending or active card. To a screen reader it is one sentence, and then its buttons. */
 export default function Hero({ card, onOpen, onAction }) {
   const { vehicle, state, zone } = card;
+  const { isLarge } = useTextScale();
   const palette = heroes[state];
   return (
     <View
@@ -21,7 +23,7 @@ export default function Hero({ card, onOpen, onAction }) {
       style={[styles.hero, { backgroundColor: palette.ground }]}
     >
       <Tap role="link" label={card.spoken} disabled={!onOpen} onPress={onOpen} style={styles.face}>
-        <View style={styles.head}>
+        <View style={[styles.head, isLarge && styles.stackedHead]}>
           <View style={styles.names}>
             <AppText kind="heading" color={palette.ink} style={styles.plate}>
               {vehicle.plate}
@@ -33,7 +35,7 @@ export default function Hero({ card, onOpen, onAction }) {
           <Badge large label={card.status} icon={BADGE_ICONS[state]} tone={inverse(palette)} />
         </View>
         <Countdown countdown={card.countdown} palette={palette} />
-        <AppText kind="title" color={palette.ink} center>
+        <AppText kind={isLarge ? 'heading' : 'title'} color={palette.ink} center>
           {card.detail}
           {zone && <AppText kind="strongNote" color={palette.ink}>{` ${zone}`}</AppText>}
         </AppText>

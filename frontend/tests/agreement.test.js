@@ -1,0 +1,99 @@
+import { createCorridor } from '@hov-declare/core/corridor';
+import { MINUTE } from '@hov-declare/core/limits';
+import { toIso } from '@hov-declare/core/wire';
+import fc from 'fast-check';
+import { api, setApiToken } from '../src/services/api';
+import { createHomeSync } from '../src/services/homeSync';
+import { describeHome } from '../src/utils/homeCards';
+import { at, commuter, server, setClocks } from './support/app';
+
+const steps = fc.array(
+  fc.record({
+    wait: fc.constantFrom(0, 1, 5 * MINUTE, 15 * MINUTE - 1, 15 * MINUTE, 40 * MINUTE),
+    action: fc.constantFrom(
+      'declare',
+      'declare',
+      'schedule',
+      'extend',
+      'cancel',
+      'suspend',
+      'restore',
+      'handOver',
+    ),
+  }),
+  { minLength: 4, maxLength: 14 },
+);
+
+async function play(script) {
+  let now = at('08:00');
+  await setClocks(now);
+  const { van } = await commuter().then(async (first) => {
+    await first.call('DELETE', '/account');
+    return first;
+  });
+  const office = (method, path, rest) => server.answer({ method, path, ...rest });
+  const load = (goodStanding) =>
+    office('PUT', `/back-office/accounts/${van.plate}`, {
+      body: { active: true, goodStanding, name: 'A', email: 'a@example.com', transponders: [van] },
+    });
+  let vehicle, tripId;
+  async function takeOver() {
+    await load(true);
+    const details = { name: 'A', email: `${van.plate}@example.com`, phone: '7045550142' };
+    setApiToken(
+      (await api.register({ ...details, password: 'three or more', acceptTerms: true })).token,
+    );
+    vehicle = (await api.addVehicle(van)).data;
+  }
+  const declare = async (startAt) => {
+    const trip = { vehicleIds: [vehicle.id], occupants: 3, durationMinutes: 30, startAt };
+    tripId = (await api.declare(trip)).data.id;
+  };
+  const actions = {
+    declare: () => declare(),
+    schedule: () => declare(toIso(now + 45 * MINUTE)),
+    extend: () => api.changeDeclaration(tripId, { action: 'extend', minutes: 15 }),
+    cancel: () => api.changeDeclaration(tripId, { action: 'cancel' }),
+    suspend: () => load(false),
+    restore: () => load(true),
+    handOver: () => api.deleteAccount().then(takeOver),
+  };
+
+  await takeOver();
+  let timesOn = 0;
+  for (const { wait, action } of script) {
+    await setClocks((now += wait));
+    await actions[action]().catch((error) => expect(error.status).toBeLessThan(500));
+    const sync = createHomeSync('anyone', {});
+    await sync.refresh();
+    const { home, program } = sync.getState();
+    const context = { corridor: createCorridor(program) };
+    // From this sync on: every boundary, and a millisecond to either side.
+    const edges = [...home.declarations, ...home.otherCover].flatMap(({ startAt, endAt }) => [
+      startAt,
+      endAt,
+    ]);
+    const instants = [now, now + 20 * MINUTE, ...edges].flatMap((edge) => [
+      edge - 1,
+      edge,
+      edge + 1,
+    ]);
+    for (const instant of instants.filter((candidate) => candidate >= now)) {
+      const [card] = describeHome(home, instant, context);
+      // A rejected vehicle is told nothing of another account's trip, and does not claim "HOV off".
+      if (card.state === 'unverified' && home.declarations.length === 0) continue;
+      const query = { transponderNumber: van.transponderNumber, at: toIso(instant) };
+      const { hov } = (await office('GET', '/back-office/coverage', { query })).body;
+      expect([instant, card.status === 'HOV ON']).toEqual([instant, hov]);
+      timesOn += hov;
+    }
+  }
+  return timesOn;
+}
+
+test('Home says HOV ON exactly when the back office says yes', async () => {
+  let timesOn = 0;
+  const agree = async (script) => void (timesOn += await play(script));
+  await fc.assert(fc.asyncProperty(steps, agree), { seed: 20270106, numRuns: 60 });
+  expect(timesOn).toBeGreaterThan(500);
+});

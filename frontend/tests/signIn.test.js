@@ -1,0 +1,169 @@
+import { MINUTE } from '@hov-declare/core/limits';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { authenticateAsync, isEnrolledAsync } from 'expo-local-authentication';
+import { getItemAsync, keychain } from 'expo-secure-store';
+import { Switch } from 'react-native';
+import { apiAddress } from '../src/services/apiAddress';
+import {
+  button,
+  launch,
+  onTrip,
+  openTab,
+  pass,
+  server,
+  setAppState,
+  signIn,
+  switches,
+  tap,
+} from './support/app';
+
+const isOnHome = () => screen.queryByTestId('countdown') !== null;
+const faceSwitch = () => screen.getByLabelText('Face sign-in');
+const tokenWasRead = () => getItemAsync.mock.calls.some(([key]) => key.endsWith('token'));
+
+async function switchFace(isOn) {
+  await openTab('Account');
+  fireEvent(faceSwitch(), 'valueChange', isOn);
+  await pass();
+}
+
+async function withFaceSignIn() {
+  const sam = await onTrip('09:00');
+  await switchFace(true);
+  jest.clearAllMocks();
+  return sam;
+}
+
+test('the token is kept in the secure store, and never in AsyncStorage', async () => {
+  await onTrip('09:00');
+  const stored = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+  expect(JSON.stringify(stored)).not.toContain(keychain.get('hov-declare.token'));
+  await launch();
+  expect(isOnHome()).toBe(true);
+});
+
+test('a sign-in that outlives a reinstall is cleared', async () => {
+  await onTrip('09:00');
+  await AsyncStorage.clear();
+  await launch();
+  expect(button('Sign in')).toBeOnTheScreen();
+  expect(keychain.size).toBe(0);
+});
+
+test('ruling 20: a failed keychain read never signs out', async () => {
+  await onTrip('09:00');
+  getItemAsync.mockRejectedValueOnce(new Error('locked'));
+  await launch();
+  expect(isOnHome()).toBe(true);
+
+  for (let read = 0; read < 4; read++) getItemAsync.mockRejectedValueOnce(new Error('locked'));
+  await launch();
+  await tap('Try again');
+  expect(isOnHome()).toBe(true);
+});
+
+test.each([
+  ['a 503', { status: 503, headers: { 'x-server-time': '2027-01-06T14:01:00.000Z' }, body: {} }],
+  ["a Wi-Fi login page's 401", { status: 401, headers: {}, body: 'Log in' }],
+  ["a Wi-Fi login page's 200", { status: 200, headers: {}, body: 'Log in' }],
+])('ruling 20: %s means offline, not signed out', async (name, reply) => {
+  await onTrip('09:00');
+  const answer = jest.spyOn(server, 'answer').mockResolvedValue(reply);
+  await pass(MINUTE);
+  answer.mockRestore();
+  expect(isOnHome()).toBe(true);
+  expect(screen.getByText(/Offline/)).toBeOnTheScreen();
+});
+
+test('signing out tells the server, and also works offline', async () => {
+  for (const offline of [false, true]) {
+    await onTrip('09:00');
+    const headers = { authorization: `Bearer ${keychain.get('hov-declare.token')}` };
+    switches.offline = offline;
+    await openTab('Account');
+    await tap('Sign out');
+    await tap('Confirm');
+    expect(keychain.size).toBe(0);
+    expect(await AsyncStorage.getAllKeys()).toEqual(['hov-declare/installed']);
+    expect((await server.answer({ method: 'GET', path: '/home', headers })).status).toBe(
+      offline ? 200 : 401,
+    );
+  }
+});
+
+test('ruling 21: a face that passes releases the token, with no device-passcode fallback', async () => {
+  await withFaceSignIn();
+  await launch();
+  expect(isOnHome()).toBe(true);
+  expect(authenticateAsync.mock.calls).toEqual([
+    [expect.objectContaining({ disableDeviceFallback: true })],
+  ]);
+});
+
+test.each([
+  ...['user_cancel', 'user_fallback', 'app_cancel', 'system_cancel'].map((error) => [
+    error,
+    /cancelled/,
+  ]),
+  ...['not_enrolled', 'not_available', 'passcode_not_set'].map((error) => [error, /not set up/]),
+  ['lockout', /locked after too many tries/],
+  ...[
+    'authentication_failed',
+    'timeout',
+    'no_space',
+    'unable_to_process',
+    'invalid_context',
+    'unknown',
+    'missing_usage_description',
+  ].map((error) => [error, /did not work/]),
+])('ruling 21: %s leaves the token unread and falls back to the password', async (error, words) => {
+  const sam = await withFaceSignIn();
+  authenticateAsync.mockResolvedValueOnce({ success: false, error });
+  await launch();
+  // The Face ID sheet makes the app inactive, and then active.
+  await setAppState('inactive');
+  await setAppState('active');
+  expect(screen.getByText(words)).toBeOnTheScreen();
+  expect([tokenWasRead(), authenticateAsync.mock.calls.length]).toEqual([false, 1]);
+  await signIn(sam);
+  expect(isOnHome()).toBe(true);
+});
+
+test('after a face check that throws, its button tries again', async () => {
+  await withFaceSignIn();
+  authenticateAsync.mockRejectedValueOnce(new Error('No activity'));
+  await launch();
+  await tap('Face sign-in');
+  expect(isOnHome()).toBe(true);
+});
+
+test('face sign-in turns on only after a check that passes, and can be turned off', async () => {
+  await onTrip('09:00');
+  authenticateAsync.mockResolvedValueOnce({ success: false, error: 'not_available' });
+  await switchFace(true);
+  expect(screen.UNSAFE_getByType(Switch).props.value).toBe(false);
+  for (const isOn of [true, false]) {
+    fireEvent(faceSwitch(), 'valueChange', isOn);
+    await pass();
+    expect(screen.UNSAFE_getByType(Switch).props.value).toBe(isOn);
+  }
+  authenticateAsync.mockClear();
+  await launch();
+  expect([isOnHome(), authenticateAsync.mock.calls.length]).toEqual([true, 0]);
+});
+
+test('with no face enrolled, the switch says why it is off', async () => {
+  await onTrip('09:00');
+  isEnrolledAsync.mockResolvedValueOnce(false);
+  await openTab('Account');
+  expect(screen.getByText(/Face check is not set up/)).toBeOnTheScreen();
+});
+
+test('a release build refuses a plain-http API, and a development build allows it', () => {
+  expect(apiAddress('http://localhost:3000')).toBe('http://localhost:3000');
+  const release = jest.replaceProperty(global, '__DEV__', false);
+  const addresses = ['http://api.example.com', '', 'https://api.example.com'].map(apiAddress);
+  release.restore();
+  expect(addresses).toEqual([null, null, 'https://api.example.com']);
+});
