@@ -1,13 +1,13 @@
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import { notFound } from '@hov-declare/core/refusal';
 import { toIso } from '@hov-declare/core/wire';
 import Fastify from 'fastify';
-import { serializerCompiler } from 'fastify-type-provider-zod';
 import { loggerOptions } from './logging.js';
 import { apiRoutes } from './routes/api.js';
 import { BODY_LIMIT, rawError, sendError } from './routes/errors.js';
 import { addOpenApi } from './routes/openApi.js';
+import { serializerFor } from './routes/replies.js';
+import { SECURITY_HEADERS } from './routes/securityHeaders.js';
 import { webAppRoutes } from './routes/webApp.js';
 
 // Many clients send the JSON content type with no body, as on a DELETE.
@@ -22,6 +22,7 @@ function acceptOnlyJson(app) {
 /** Builds the HTTP server over an open service, and closes the service with it. */
 export async function buildApp(config, { store, useCases }) {
   const serverTime = () => toIso(useCases.clock.now());
+  const stamp = (reply) => reply.headers(SECURITY_HEADERS).header('x-server-time', serverTime());
   const app = Fastify({
     logger: loggerOptions(config.logLevel),
     bodyLimit: BODY_LIMIT,
@@ -29,8 +30,7 @@ export async function buildApp(config, { store, useCases }) {
     trustProxy: config.trustProxy,
     // Requests that arrive on an open connection during a drain are answered, not refused.
     return503OnClosing: false,
-    frameworkErrors: (error, request, reply) =>
-      sendError(error, request, reply.header('x-server-time', serverTime())),
+    frameworkErrors: (error, request, reply) => sendError(error, request, stamp(reply)),
     clientErrorHandler(error, socket) {
       if (socket.writable) socket.write(rawError(error, serverTime()));
       socket.destroy();
@@ -38,19 +38,15 @@ export async function buildApp(config, { store, useCases }) {
   });
 
   acceptOnlyJson(app);
-  app.setSerializerCompiler(serializerCompiler);
+  app.setSerializerCompiler(({ schema }) => serializerFor(schema));
   app.setErrorHandler(sendError);
   app.setNotFoundHandler((request, reply) => sendError(notFound('Route'), request, reply));
   app.addHook('onSend', (request, reply, payload, done) => {
-    reply.header('x-server-time', serverTime());
+    stamp(reply);
     done();
   });
   app.addHook('onClose', () => store.close());
 
-  // TLS ends at the proxy in front, and the demo has none, so requests are not upgraded here.
-  await app.register(helmet, {
-    contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
-  });
   if (config.corsOrigins) {
     await app.register(cors, {
       origin: config.corsOrigins,

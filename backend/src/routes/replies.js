@@ -82,3 +82,9 @@ export const FAILURE = named('Error', {
   earliestStartAt: z.optional(instant),
   declarationId: z.optional(text),
 });
+
+/** Turns a reply into JSON through its schema, which drops unlisted fields and refuses bad ones. */
+export function serializerFor(schema) {
+  const compiled = z.compile(schema);
+  return (reply) => JSON.stringify(z.parse(compiled, reply));
+}

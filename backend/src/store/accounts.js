@@ -104,7 +104,7 @@ export const accountQueries = {
 
   findFailures(keys, now) {
     const tallies = this.db.selectFrom('failures').selectAll();
-    return tallies.where('key', 'in', keys).where('expiresAt', '>', now).execute();
+    return this.run(tallies.where('key', 'in', keys).where('expiresAt', '>', now).compile());
   },
   async addFailure(key, now, expiresAt) {
     return (await addFailure(this, { key, now, expiresAt }))[0];

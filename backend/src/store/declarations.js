@@ -83,17 +83,16 @@ const retainRest = statement((db, $) =>
 );
 
 // Pages are found by their place in the index, so a late page costs what the first does.
-async function readPage(query, direction, { cursor, limit }) {
+async function readPage(store, query, direction, { cursor, limit }) {
   const beyond = sql.raw(direction === 'asc' ? '>' : '<');
-  const rows = await query
+  const page = query
     .$if(Boolean(cursor), (rest) =>
       rest.where(sql`(start_at, id) ${beyond} (${cursor.startAt}, ${cursor.id})`),
     )
     .orderBy('startAt', direction)
     .orderBy('id', direction)
-    .limit(sql.lit(limit))
-    .execute();
-  return rows.map(toDeclaration);
+    .limit(sql.lit(limit));
+  return (await store.run(page.compile())).map(toDeclaration);
 }
 
 /** Declarations, their cover by transponder, and the idempotency keys that wrote them. */
@@ -139,7 +138,7 @@ export const declarationQueries = {
       .$if(Boolean(window), (query) =>
         query.where('startAt', '>=', window.from).where('startAt', '<', window.to),
       );
-    return readPage(history, 'desc', page);
+    return readPage(this, history, 'desc', page);
   },
   async findHistorySpans(userId, now) {
     const spans = await historySpans(this, { userId, now });
@@ -152,7 +151,7 @@ export const declarationQueries = {
       .where('startAt', '>=', earliest)
       .where('startAt', '<', to)
       .where('liveUntil', '>', Math.max(from, 0));
-    return readPage(covering, 'asc', page);
+    return readPage(this, covering, 'asc', page);
   },
 
   async retainStartedDeclarations(userId, now) {

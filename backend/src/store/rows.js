@@ -1,5 +1,22 @@
 // Column lists and row readers. Aliases keep a vehicle's columns apart from a declaration's.
 
+const camelCase = (name) => name.replace(/_(.)/g, (match, letter) => letter.toUpperCase());
+
+/** For a statement's `{ name, parse? }` columns, a function from a row's values to an object. */
+export function rowReader(columns) {
+  const names = columns.map(({ name }) => camelCase(name));
+  // Copying a blank row is much faster than growing an object column by column.
+  const blank = Object.fromEntries(names.map((name) => [name, null]));
+  return (values) => {
+    const row = { ...blank };
+    for (let at = 0; at < names.length; at++) {
+      const { parse } = columns[at];
+      if (values[at] !== null) row[names[at]] = parse ? parse(values[at]) : values[at];
+    }
+    return row;
+  };
+}
+
 export const VEHICLE_COLUMNS = [
   'vehicles.id as vehicleId',
   'vehicles.userId as vehicleUserId',

@@ -4,6 +4,7 @@ import { setTimeout as pause } from 'node:timers/promises';
 import Database from 'better-sqlite3';
 import { Kysely, SqliteDialect } from 'kysely';
 import { migrate } from '../migrations/index.js';
+import { rowReader } from './rows.js';
 import { StoreUnavailable } from './unavailable.js';
 
 const BUSY_TIMEOUT_MS = 3000;
@@ -20,30 +21,49 @@ async function useWriteAheadLog(database, triesLeft = 100) {
   }
 }
 
-// Kysely prepares a statement for every query. This keeps each one, and names outages.
-function withStatementsKept(database) {
-  const kept = new Map();
-  const call = (statement, method) => (parameters) => {
-    try {
-      return statement[method](parameters);
-    } catch (error) {
-      throw OUTAGE_CODES.test(error.code) ? new StoreUnavailable(error) : error;
-    }
-  };
-  return {
-    prepare(text) {
-      if (!kept.has(text)) {
-        const statement = database.prepare(text);
-        const { reader } = statement;
-        kept.set(text, { reader, all: call(statement, 'all'), run: call(statement, 'run') });
-      }
-      return kept.get(text);
-    },
-    close: () => database.close(),
+function prepare(database, text) {
+  const statement = database.prepare(text);
+  if (statement.reader) {
+    const readRow = rowReader(statement.raw().columns());
+    return (values) => statement.all(values).map(readRow);
+  }
+  return (values) => {
+    statement.run(values);
+    return [];
   };
 }
 
-/** Opens and migrates a SQLite file, and resolves to its Kysely dialect. */
+// There is one connection, which callers hold in turn. It keeps each statement that it prepares.
+function connectInTurn(database) {
+  const kept = new Map();
+  let lastTurn;
+
+  async function query(text, values = []) {
+    try {
+      if (!kept.has(text)) kept.set(text, prepare(database, text));
+      return kept.get(text)(values);
+    } catch (error) {
+      throw OUTAGE_CODES.test(error.code) ? new StoreUnavailable(error) : error;
+    }
+  }
+  const connection = {
+    query,
+    begin: () => query('begin'),
+    commit: () => query('commit'),
+    // After a full disk or an I/O error, SQLite may have rolled back by itself.
+    rollback: async () => database.inTransaction && query('rollback'),
+  };
+
+  return async () => {
+    const earlier = lastTurn;
+    let release;
+    lastTurn = new Promise((resolve) => (release = resolve));
+    await earlier;
+    return { ...connection, release };
+  };
+}
+
+/** Opens and migrates a SQLite file, and resolves to its `{ dialect, connect, close }`. */
 export async function openSqlite({ file }) {
   mkdirSync(path.dirname(file), { recursive: true, mode: 0o700 });
   const database = new Database(file, { timeout: BUSY_TIMEOUT_MS });
@@ -52,9 +72,10 @@ export async function openSqlite({ file }) {
   database.pragma('foreign_keys = ON');
 
   // Kysely takes no migration lock on SQLite, and leaves a half-done migration in place.
+  const dialect = new SqliteDialect({ database });
   database.exec('begin immediate');
-  await migrate(new Kysely({ dialect: new SqliteDialect({ database }) }));
+  await migrate(new Kysely({ dialect }));
   database.exec('commit');
 
-  return new SqliteDialect({ database: withStatementsKept(database) });
+  return { dialect, connect: connectInTurn(database), close: async () => database.close() };
 }

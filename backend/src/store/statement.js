@@ -16,7 +16,8 @@ export const slotsFor = (...names) => Object.fromEntries(names.map((name) => [na
  * value. The result is a function from a store and those values to the rows.
  */
 export function statement(build) {
-  return async ({ db, compiled }, values) => {
+  return (store, values) => {
+    const { db, compiled } = store.database;
     if (!compiled.has(build)) compiled.set(build, build(db, slots).compile());
     const query = compiled.get(build);
     const parameters = query.parameters.map((parameter) => {
@@ -24,6 +25,6 @@ export function statement(build) {
       // Flags are stored as 0 and 1.
       return typeof value === 'boolean' ? Number(value) : value;
     });
-    return (await db.executeQuery({ ...query, parameters })).rows;
+    return store.run({ sql: query.sql, parameters });
   };
 }

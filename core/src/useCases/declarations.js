@@ -59,14 +59,17 @@ export function declarationUseCases(context) {
   const writeOnce = ({ userId, key, request, declarationId }, apply) =>
     asUser(context, userId, async ({ tx, now }) => {
       const fingerprint = hasher.digest(JSON.stringify(request));
-      const earlier =
-        key && (await tx.claimKey({ userId, key, fingerprint, declarationId, createdAt: now }));
+      // Asked together, these two cost one round trip.
+      const [earlier, garage] = await Promise.all([
+        key && tx.claimKey({ userId, key, fingerprint, declarationId, createdAt: now }),
+        tx.findGarage(userId, now),
+      ]);
       if (earlier && earlier.fingerprint !== fingerprint) {
         throw new Refusal('key_reused', 'This Idempotency-Key was used for a different request.');
       }
       const declaration = await (earlier
         ? tx.findDeclaration(earlier.declarationId)
-        : apply(tx, now));
+        : apply(tx, now, garage));
       return declarationToWire(declaration, now);
     });
 
@@ -77,8 +80,7 @@ export function declarationUseCases(context) {
       const request = [[...vehicleIds].sort(), occupants, durationMinutes, startAt];
       const id = newId();
       await checkStanding(known, vehicleIds);
-      return writeOnce({ userId, key, request, declarationId: id }, async (tx, now) => {
-        const garage = await tx.findGarage(userId, now);
+      return writeOnce({ userId, key, request, declarationId: id }, async (tx, now, garage) => {
         const vehicles = vehicleIds.map((vehicleId) => ownVehicle(garage.vehicles, vehicleId));
         const refusal = startAt !== null && startRefusal(startAt, now, corridor);
         if (refusal) throw refusal;
@@ -95,12 +97,11 @@ export function declarationUseCases(context) {
       const vehicleIds = (await ownDeclaration(store, userId, id)).vehicles.map((copy) => copy.id);
       if (action === 'extend') await checkStanding(known, vehicleIds);
       const request = [id, action, minutes];
-      return writeOnce({ userId, key, request, declarationId: id }, async (tx, now) => {
+      return writeOnce({ userId, key, request, declarationId: id }, async (tx, now, garage) => {
         const current = await tx.findDeclaration(id);
         const changed = action === 'extend' ? extend(current, minutes, now) : cancel(current, now);
         if (action === 'extend') {
-          const { vehicles } = await tx.findGarage(userId, now);
-          requireVerified(vehicles.filter((vehicle) => vehicleIds.includes(vehicle.id)));
+          requireVerified(garage.vehicles.filter((vehicle) => vehicleIds.includes(vehicle.id)));
         }
         await tx.updateDeclaration(changed);
         return changed;
