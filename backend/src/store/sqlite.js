@@ -11,13 +11,13 @@ const BUSY_TIMEOUT_MS = 3000;
 const OUTAGE_CODES = /^SQLITE_(BUSY|LOCKED|FULL|IOERR|CANTOPEN|READONLY)/;
 
 // Switching to WAL ignores the busy timeout, so instances that start together must take turns.
-async function useWriteAheadLog(database, triesLeft = 100) {
+async function switchToWriteAheadLog(database, triesLeft = 100) {
   try {
     database.pragma('journal_mode = WAL');
   } catch (error) {
     if (error.code !== 'SQLITE_BUSY' || triesLeft === 0) throw error;
     await pause(50);
-    await useWriteAheadLog(database, triesLeft - 1);
+    await switchToWriteAheadLog(database, triesLeft - 1);
   }
 }
 
@@ -67,7 +67,7 @@ function connectInTurn(database) {
 export async function openSqlite({ file }) {
   mkdirSync(path.dirname(file), { recursive: true, mode: 0o700 });
   const database = new Database(file, { timeout: BUSY_TIMEOUT_MS });
-  await useWriteAheadLog(database);
+  await switchToWriteAheadLog(database);
   database.pragma('synchronous = FULL');
   database.pragma('foreign_keys = ON');
 

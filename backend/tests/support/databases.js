@@ -6,7 +6,7 @@ import Database from 'better-sqlite3';
 import pg from 'pg';
 
 // A PostgreSQL login that may create databases. Without it, tests run on SQLite alone.
-const { TEST_DATABASE_URL } = process.env;
+const TEST_DATABASE_URL = process.env.TEST_DATABASE_URL;
 
 async function runOnPostgres(connectionString, text) {
   const client = new pg.Client({ connectionString });
