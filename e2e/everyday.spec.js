@@ -181,6 +181,7 @@ test('a 401 returns to sign-in', async ({ phone, server }) => {
   );
   await phone.openTab('Vehicles');
   await expect(phone.button('Sign in')).toBeVisible();
+  await expect(phone.text('Your sign-in has ended')).toBeVisible();
 });
 
 test('the account is deleted after a confirmation', async ({ phone, server }) => {

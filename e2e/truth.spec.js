@@ -45,6 +45,20 @@ test('a declaration whose reply is lost is shown on Home', async ({ phone, page,
   await expect(phone.card(sam.van).getByText('PENDING')).toBeVisible();
 });
 
+test('a vehicle whose reply is lost is shown on Home', async ({ phone, page, server }) => {
+  const [pair] = (await server.tollAccount()).pairs;
+  await phone.open(await server.register());
+  await loseReply(page, '**/vehicles');
+  await phone.tap('Add your first vehicle');
+  await phone.fill({
+    'Transponder number': pair.transponderNumber,
+    Plate: pair.plate,
+    State: 'NC',
+  });
+  await phone.tap('Save');
+  await expect(phone.card(pair)).toBeVisible();
+});
+
 test('a draft survives a restart, is never sent by itself, and reuses its key', async ({
   phone,
   page,

@@ -1,9 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
-import { keychain } from 'expo-secure-store';
 import { readCache } from '../src/services/localCache';
 import firstFormat from './fixtures/cache-format-1.json';
-import { at, launch, setClocks, switches } from './support/app';
+import { at, keychain, launch, setClocks, switches } from './support/app';
 
 async function launchOfflineWith(saved) {
   await AsyncStorage.multiSet([

@@ -2,11 +2,12 @@ import { MINUTE } from '@hov-declare/core/limits';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { authenticateAsync, isEnrolledAsync } from 'expo-local-authentication';
-import { getItemAsync, keychain } from 'expo-secure-store';
+import { getItemAsync } from 'expo-secure-store';
 import { Switch } from 'react-native';
 import { apiAddress } from '../src/services/apiAddress';
 import {
   button,
+  keychain,
   launch,
   onTrip,
   openTab,
@@ -128,6 +129,16 @@ test.each([
   expect([tokenWasRead(), authenticateAsync.mock.calls.length]).toEqual([false, 1]);
   await signIn(sam);
   expect(isOnHome()).toBe(true);
+});
+
+test('no face is asked for behind the safe-use prompt', async () => {
+  await withFaceSignIn();
+  const askedAt = [];
+  authenticateAsync.mockImplementationOnce(
+    async () => (askedAt.push(Date.now()), { success: true }),
+  );
+  await launch({ readingTime: MINUTE });
+  expect([askedAt, isOnHome()]).toEqual([[Date.now()], true]);
 });
 
 test('after a face check that throws, its button tries again', async () => {

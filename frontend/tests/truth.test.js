@@ -104,6 +104,13 @@ test('Home paints from the cache before the network answers, and says how old th
   expect(screen.getByText('Updating · as of 9:00 AM')).toBeOnTheScreen();
 });
 
+test('a safe-use prompt left open past the end never reveals HOV ON', async () => {
+  const { card } = await onTrip('10:10');
+  switches.slow = true;
+  await launch({ readingTime: 10 * MINUTE });
+  expect(card()).toHaveTextContent(/HOV ended 10:15 AM/);
+});
+
 test('a cancel on a second phone shows within 60 s, and closes an open Extend sheet', async () => {
   const sam = await onTrip('09:00');
   await tap('Extend');

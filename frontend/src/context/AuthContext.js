@@ -1,4 +1,5 @@
 import { createContext, useContext, useEffect, useMemo, useState } from 'react';
+import strings from '../i18n/strings';
 import { api, signInEnded } from '../services/api';
 import { keepSynced } from '../services/keepSynced';
 import { beginSignIn, endSignIn, restoreSignIn, unlockSignIn } from '../services/signIn';
@@ -10,7 +11,7 @@ export function AuthProvider({ children }) {
   const [auth, setAuth] = useState({ status: 'restoring' });
 
   const value = useMemo(() => {
-    const forget = async () => setAuth(await endSignIn(auth.sync));
+    const forget = async (problem) => setAuth({ ...(await endSignIn(auth.sync)), problem });
     return {
       ...auth,
       enter: async (session, more) => setAuth({ ...(await beginSignIn(session)), ...more }),
@@ -28,7 +29,7 @@ export function AuthProvider({ children }) {
     restoreSignIn().then(setAuth);
   }, []);
   useEffect(() => auth.sync && keepSynced(auth.sync), [auth.sync]);
-  useEffect(() => signInEnded.subscribe(value.forget), [value]);
+  useEffect(() => signInEnded.subscribe(() => value.forget(strings.signIn.ended)), [value]);
 
   return <AuthContext value={value}>{children}</AuthContext>;
 }

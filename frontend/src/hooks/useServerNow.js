@@ -1,6 +1,6 @@
 import { SECOND } from '@hov-declare/core/limits';
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useReducer } from 'react';
+import { useEffect, useEffectEvent, useLayoutEffect, useReducer } from 'react';
 import { serverNow } from '../services/serverClock';
 import { wakeAt } from '../services/ticker';
 import { nextStep } from '../utils/format';
@@ -13,6 +13,12 @@ export function useServerNow(nextChange = (now) => nextStep(now, 0, SECOND)) {
   const [, wake] = useReducer((count) => count + 1, 0);
   const now = serverNow();
   useEffect(() => (isOnScreen ? wakeAt(nextChange(now), wake) : undefined));
+
+  // What was rendered behind the safe-use prompt is brought up to date before it is drawn.
+  const catchUp = useEffectEvent(() => {
+    if (serverNow() < now || serverNow() >= nextChange(now)) wake();
+  });
+  useLayoutEffect(() => catchUp(), []);
   return now;
 }
 

@@ -1,4 +1,4 @@
-import { earliestStart, liveForVehicle } from '@hov-declare/core/declaration';
+import { earliestSlot, earliestStart, liveForVehicle } from '@hov-declare/core/declaration';
 import { MIN_OCCUPANTS, MINUTE, STEP_MINUTES } from '@hov-declare/core/limits';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { declareTrip, discardDraft } from '../services/homeWrites';
@@ -18,7 +18,7 @@ function startingForm({ draft, lastDuration, corridor }, now) {
     vehicleIds: draft?.vehicleIds,
     occupants: draft?.occupants ?? String(MIN_OCCUPANTS),
     durationMinutes: draft?.durationMinutes ?? lastDuration ?? DEFAULT_MINUTES,
-    start: draft?.start?.at > now ? draft.start : { at, wall: corridor.toWall(at) },
+    start: draft?.start?.at >= earliestSlot(now) ? draft.start : { at, wall: corridor.toWall(at) },
   };
 }
 

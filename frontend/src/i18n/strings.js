@@ -59,6 +59,7 @@ export default {
     face: 'Face sign-in',
     tollLogin: 'Use toll-website login',
     register: 'Register',
+    ended: 'Your sign-in has ended. Sign in again to see your HOV status.',
     keychain: 'Your saved sign-in could not be read. Try again, or use your password.',
     tollTitle: 'Toll-website login',
     tollIntro: 'Sign in as you do on the toll program’s website.',

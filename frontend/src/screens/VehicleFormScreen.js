@@ -5,7 +5,7 @@ import { useState } from 'react';
 import AppText from '../components/AppText';
 import Button from '../components/Button';
 import ConfirmSheet from '../components/ConfirmSheet';
-import { WriteFailure } from '../components/Failure';
+import Failure, { WriteFailure } from '../components/Failure';
 import Field from '../components/Field';
 import LeaveGuard from '../components/LeaveGuard';
 import Notice from '../components/Notice';
@@ -27,6 +27,7 @@ export default function VehicleFormScreen({ navigation, route }) {
   const { sync, home, offline } = useHome();
   const now = useStatusNow();
   const [isDeleting, setDeleting] = useState(false);
+  const [sent, setSent] = useState(null);
   const vehicle = id && home.vehicles.find((candidate) => candidate.id === id);
   const isInUse = Boolean(vehicle && liveForVehicle(home.declarations, id, now));
 
@@ -39,9 +40,15 @@ export default function VehicleFormScreen({ navigation, route }) {
       Object.keys(newVehicle.shape).map((name) => [name, vehicle?.[name] ?? '']),
     ),
     schema: newVehicle,
-    send: (typed) =>
-      save(vehicle && samePair(vehicle, typed) ? { nickname: typed.nickname } : typed),
+    send(typed) {
+      setSent(typed);
+      return save(vehicle && samePair(vehicle, typed) ? { nickname: typed.nickname } : typed);
+    },
   });
+  // A save that went unanswered may still have been stored. The list shows it once it is read.
+  const hasLanded =
+    form.error?.unanswered &&
+    home.vehicles.some((stored) => samePair(stored, sent) && stored.nickname === sent.nickname);
   const recheck = useAction(() => save({}));
   const remove = useAction(() => deleteVehicle(sync, id).then(() => toast(words.removed)));
 
@@ -60,7 +67,7 @@ export default function VehicleFormScreen({ navigation, route }) {
             busy={recheck.busy}
             onPress={recheck.run}
           />
-          {recheck.error && <WriteFailure error={recheck.error} />}
+          <Failure error={recheck.error} />
         </>
       )}
       <Notice icon="lock-closed">{isInUse && words.live}</Notice>
@@ -117,7 +124,10 @@ export default function VehicleFormScreen({ navigation, route }) {
           <WriteFailure error={remove.error} />
         </ConfirmSheet>
       )}
-      <LeaveGuard isDirty={form.isDirty} isFinished={form.isDone || Boolean(id && !vehicle)} />
+      <LeaveGuard
+        isDirty={form.isDirty}
+        isFinished={Boolean(form.isDone || hasLanded || (id && !vehicle))}
+      />
     </Page>
   );
 }

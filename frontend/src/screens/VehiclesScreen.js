@@ -17,16 +17,16 @@ const words = strings.vehicles;
 export default function VehiclesScreen({ navigation }) {
   const { home, offline } = useHome();
   const vehicles = home?.vehicles ?? [];
-  const isFull = vehicles.length >= MAX_VEHICLES;
+  const isAtLimit = vehicles.length >= MAX_VEHICLES;
   useRefreshOnFocus();
 
   const footer = vehicles.length > 0 && (
     <>
-      <Notice icon="information-circle">{isFull && VEHICLE_LIMIT_MESSAGE}</Notice>
+      <Notice icon="information-circle">{isAtLimit && VEHICLE_LIMIT_MESSAGE}</Notice>
       <Button
         label={words.add}
         icon="add-circle"
-        disabled={isFull || offline}
+        disabled={isAtLimit || offline}
         onPress={() => navigation.navigate('VehicleForm')}
       />
     </>

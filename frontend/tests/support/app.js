@@ -1,7 +1,6 @@
 // The whole app over the in-memory API, with the phone's clock and timers under the test's control.
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { keychain } from 'expo-secure-store';
 import { AppState, View } from 'react-native';
 import App from '../../App';
 import { standIn } from '../../src/services/api';
@@ -12,6 +11,7 @@ const PASSWORD = 'three or more';
 let serial = 0;
 let launches;
 
+export const { keychain } = jest.requireMock('expo-secure-store');
 export const { switches, server } = standIn;
 
 /** An instant on 6 January 2027, from corridor time such as '08:15'. */
@@ -76,13 +76,14 @@ export async function openTab(name) {
 }
 
 /** Starts the app, ending any earlier run, and answers the safe-use prompt. */
-export async function launch() {
+export async function launch({ readingTime = 0 } = {}) {
   (launches++ > 0 ? screen.rerender : render)(
     <View>
       <App key={launches} />
     </View>,
   );
   await pass();
+  await pass(readingTime);
   await tap("I'm a passenger / parked");
 }
 
