@@ -1,9 +1,10 @@
-import { Activity, useEffect, useState } from 'react';
-import Toasts from '../components/Toasts';
-import { AuthProvider } from '../context/AuthContext';
+import { useEffect, useState } from 'react';
+import { NotLoaded } from '../components/Placeholder';
+import { useRemote } from '../hooks/useRemote';
 import { useSafeUse } from '../hooks/useSafeUse';
+import strings from '../i18n/strings';
 import SafeUseScreen from '../screens/SafeUseScreen';
-import AppNavigator from './AppNavigator';
+import { loadApp } from './loadApp';
 
 // Long enough for the prompt to be drawn, and much shorter than it takes to read.
 const HEAD_START_MS = 50;
@@ -16,6 +17,8 @@ export default function Launch() {
   const safeUse = useSafeUse();
   const [isWarming, setWarming] = useState(false);
   const isAsking = safeUse.lockedSeconds === 0;
+  const { isParked } = safeUse;
+  const { data: app, error, retry } = useRemote(isWarming || isParked ? loadApp : undefined);
 
   useEffect(() => {
     const timer = isAsking ? setTimeout(() => setWarming(true), HEAD_START_MS) : undefined;
@@ -24,16 +27,9 @@ export default function Launch() {
 
   return (
     <>
-      {!safeUse.isParked && <SafeUseScreen {...safeUse} />}
-      {(isWarming || safeUse.isParked) && (
-        <AuthProvider>
-          {/* A hidden Activity runs no effects: nothing ticks, speaks or asks for a face. */}
-          <Activity mode={safeUse.isParked ? 'visible' : 'hidden'}>
-            <AppNavigator />
-            <Toasts />
-          </Activity>
-        </AuthProvider>
-      )}
+      {!isParked && <SafeUseScreen {...safeUse} />}
+      {isParked && !app && <NotLoaded failed={error} title={strings.home.failed} onRetry={retry} />}
+      {app && <app.default isShown={isParked} />}
     </>
   );
 }

@@ -1,0 +1,17 @@
+import { Activity } from 'react';
+import Toasts from '../components/Toasts';
+import { AuthProvider } from '../context/AuthContext';
+import AppNavigator from './AppNavigator';
+
+/** Everything after the safe-use prompt. Until `isShown`, it is rendered out of sight. */
+export default function PreparedApp({ isShown }) {
+  return (
+    <AuthProvider>
+      {/* A hidden Activity runs no effects: nothing ticks, speaks or asks for a face. */}
+      <Activity mode={isShown ? 'visible' : 'hidden'}>
+        <AppNavigator />
+        <Toasts />
+      </Activity>
+    </AuthProvider>
+  );
+}
