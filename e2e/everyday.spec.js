@@ -102,6 +102,8 @@ test('History pages as it scrolls, and filters by month and deleted vehicle', as
       ),
     );
   }
+  // The list must not depend on the browser finding idle time.
+  await page.addInitScript(() => void (window.requestIdleCallback = () => 1));
   await phone.open(sam);
   await phone.openTab('History');
   await page.getByRole('link').first().hover();

@@ -1,7 +1,6 @@
 import { statusAt } from '@hov-declare/core/declaration';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { FlatList } from 'react-native';
 import { useHistory } from '../hooks/useHistory';
 import { useHome } from '../hooks/useHome';
 import strings from '../i18n/strings';
@@ -11,6 +10,7 @@ import AppText from './AppText';
 import Placeholder, { NotLoaded } from './Placeholder';
 import Row from './Row';
 import StatusBadge from './StatusBadge';
+import VirtualList from './VirtualList';
 
 const words = strings.history;
 
@@ -55,7 +55,7 @@ export default function HistoryList({ filters, header }) {
     />
   );
   return (
-    <FlatList
+    <VirtualList
       data={isReady ? items : []}
       renderItem={({ item }) => <PastTrip declaration={item} corridor={corridor} />}
       initialNumToRender={8}

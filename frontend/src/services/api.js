@@ -6,7 +6,7 @@ import { startClockSample } from './serverClock';
 import { createSignal } from './signal';
 
 /** A call that failed. If it is `unanswered`, a write may or may not have been stored. */
-export class ApiError extends Error {
+class ApiError extends Error {
   constructor(status, { code, message = strings.common.unreachable, field } = {}) {
     super(message);
     Object.assign(this, { status, code, field, unanswered: status === 0 || status >= 500 });
