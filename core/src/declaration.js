@@ -36,6 +36,12 @@ export const liveForVehicle = (declarations, vehicleId, now) =>
 export const namesTransponder = (declaration, transponderNumber) =>
   declaration.vehicles.some((vehicle) => vehicle.transponderNumber === transponderNumber);
 
+/** The live declaration, if any, that was made for this transponder. */
+export const liveForTransponder = (declarations, transponderNumber, now) =>
+  declarations.find(
+    (declaration) => isLive(declaration, now) && namesTransponder(declaration, transponderNumber),
+  );
+
 // ── Declare ──
 
 /** The start of a declaration made at `now`, and the earliest that a scheduled one may have. */

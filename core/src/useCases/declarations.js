@@ -1,8 +1,7 @@
 import {
   cancel,
   extend,
-  isLive,
-  namesTransponder,
+  liveForTransponder,
   newDeclaration,
   startRefusal,
 } from '../declaration.js';
@@ -38,10 +37,7 @@ export function declarationUseCases(context) {
   }
 
   function requireFree(vehicle, declarations, now) {
-    const other = declarations.find(
-      (declaration) =>
-        isLive(declaration, now) && namesTransponder(declaration, vehicle.transponderNumber),
-    );
+    const other = liveForTransponder(declarations, vehicle.transponderNumber, now);
     if (!other) return;
     const end = corridor.moment(other.endAt, now);
     if (other.userId !== vehicle.userId) {
