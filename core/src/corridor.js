@@ -1,10 +1,11 @@
 import dayjs from 'dayjs';
 import utc from 'dayjs/plugin/utc.js';
-import { DAY, HOUR, MINUTE } from './limits.js';
+import { DAY, HOUR, MINUTE, SECOND } from './limits.js';
 
 dayjs.extend(utc);
 
 const WALL_FORMAT = 'YYYY-MM-DD[T]HH:mm';
+const DAYS_REMEMBERED = 4000;
 const NEARBY_DAYS = { '-1': 'yesterday', 0: 'today', 1: 'tomorrow' };
 
 // dayjs's timezone plugin gives Invalid Date under Hermes, so offsets come from Intl's digits.
@@ -28,6 +29,20 @@ function offsetReader(timeZone) {
   };
 }
 
+// Intl is slow, and an offset holds all day unless the clocks change in it.
+function rememberedByDay(readOffset) {
+  const steadyOffsets = new Map();
+  return (instant) => {
+    const dayStart = Math.floor(instant / DAY) * DAY;
+    if (!steadyOffsets.has(dayStart)) {
+      if (steadyOffsets.size === DAYS_REMEMBERED) steadyOffsets.clear();
+      const offset = readOffset(dayStart);
+      steadyOffsets.set(dayStart, offset === readOffset(dayStart + DAY) ? offset : null);
+    }
+    return steadyOffsets.get(dayStart) ?? readOffset(instant);
+  };
+}
+
 /**
  * A zone's abbreviations by offset in minutes, such as `{ '-300': 'EST', '-240': 'EDT' }`.
  * The server works them out and sends them, because phones name zones differently.
@@ -43,16 +58,25 @@ export function zoneNamesOf(timeZone, now) {
 
 /** Reads and writes clock times in the corridor's zone, whatever zone the machine is in. */
 export function createCorridor({ timeZone, zoneNames }) {
-  const offsetAt = offsetReader(timeZone);
+  const offsetAt = rememberedByDay(offsetReader(timeZone));
   const wallTime = (instant) => instant + offsetAt(instant);
   const format = (instant, pattern) => dayjs.utc(wallTime(instant)).format(pattern);
   const dayNumber = (instant) => Math.floor(wallTime(instant) / DAY);
 
-  // The instants that a wall time could mean: by the offset before and after any clock change.
-  const readings = (wall) => [wall - offsetAt(wall - DAY), wall - offsetAt(wall + DAY)];
+  // What a wall time could mean: by the offset before and after any clock change, earliest first.
+  const readings = (wall) =>
+    [...new Set([offsetAt(wall - DAY), offsetAt(wall + DAY)])]
+      .map((offset) => wall - offset)
+      .sort((a, b) => a - b);
+  const instantsOf = (wall) => readings(wall).filter((instant) => wallTime(instant) === wall);
   const firstInstantOf = (wall) => readings(wall).find((instant) => wallTime(instant) >= wall);
 
   const clock = (instant) => format(instant, 'h:mm A');
+  const exactClock = (instant) => format(instant, 'h:mm:ss A');
+  const startClock = (instant) => {
+    const shown = Math.ceil(instant / SECOND) * SECOND;
+    return shown % MINUTE === 0 ? clock(shown) : exactClock(shown);
+  };
   const zone = (instant) => {
     const offset = offsetAt(instant);
     return zoneNames[offset / MINUTE] ?? `UTC${offset < 0 ? '' : '+'}${offset / HOUR}`;
@@ -61,21 +85,35 @@ export function createCorridor({ timeZone, zoneNames }) {
     NEARBY_DAYS[dayNumber(instant) - dayNumber(now)] ?? format(instant, 'ddd, MMM D');
   const withDay = (time, instant, now) =>
     dayNumber(instant) === dayNumber(now) ? time : `${day(instant, now)}, ${time}`;
+  // A time on the far side of a clock change cannot be read without its zone.
+  const seenFrom = (time, instant, now, needsZone = offsetAt(instant) !== offsetAt(now)) =>
+    withDay(needsZone ? `${time} ${zone(instant)}` : time, instant, now);
 
   return {
     timeZone,
     /** "10:15 AM" */
     clock,
+    /** "10:15:00 AM" */
+    exactClock,
+    /** "8:15 AM", or "8:15:20 AM". It rounds up, so that a start never overstates cover. */
+    startClock,
     /** "EST" */
     zone,
     /** "today", "tomorrow", "yesterday" or "Mon, Mar 15" */
     day,
     /** "10:15 AM", or "tomorrow, 10:15 AM" when it is not today. */
-    when: (instant, now) => withDay(clock(instant), instant, now),
-    /** As `when`, to the second. */
-    whenExactly: (instant, now) => withDay(format(instant, 'h:mm:ss A'), instant, now),
-    /** As `when`, with the zone. */
-    moment: (instant, now) => withDay(`${clock(instant)} ${zone(instant)}`, instant, now),
+    dayAndTime: (instant, now, needsZone) => seenFrom(clock(instant), instant, now, needsZone),
+    /** As `dayAndTime`, for a start, which keeps its seconds. */
+    dayAndStart: (instant, now, needsZone) =>
+      seenFrom(startClock(instant), instant, now, needsZone),
+    /** As `dayAndTime`, always with the zone. */
+    dayTimeAndZone: (instant, now) => seenFrom(clock(instant), instant, now, true),
+    /** Whether the clocks changed between any two of these instants. */
+    spansClockChange: (...instants) => new Set(instants.map(offsetAt)).size > 1,
+    /** The corridor's clock reading, counted in milliseconds as if it were UTC. */
+    wallTime,
+    /** The instants at which the clocks show a `wallTime`: none, one or two, earliest first. */
+    instantsOf,
     /** "Wed, Jan 6, 2027" */
     date: (instant) => format(instant, 'ddd, MMM D, YYYY'),
     /** "Jan 6, 2027, 10:15:00 AM EST" */
@@ -94,11 +132,15 @@ export function createCorridor({ timeZone, zoneNames }) {
     nextMidnight: (now) => firstInstantOf((dayNumber(now) + 1) * DAY),
     /** "2027-03-15T07:30" */
     toWall: (instant) => format(instant, WALL_FORMAT),
-    /** The instant of a wall time: the first if it comes twice, null if it never comes. */
-    fromWall(text) {
+    /**
+     * The instant of a wall time, or null if it never comes. If it comes twice, it is the first
+     * that is not before `earliest`.
+     */
+    fromWall(text, earliest = -Infinity) {
       const wall = dayjs.utc(text);
       if (!wall.isValid() || wall.format(WALL_FORMAT) !== text) return null;
-      return readings(wall.valueOf()).find((instant) => wallTime(instant) === +wall) ?? null;
+      const instants = instantsOf(wall.valueOf());
+      return instants.find((instant) => instant >= earliest) ?? instants[0] ?? null;
     },
   };
 }

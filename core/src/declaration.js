@@ -57,11 +57,15 @@ export const earliestSlot = (now) => Math.floor(earliestStart(now) / MINUTE) * M
 export function startRefusal(startAt, now, corridor) {
   const earliest = earliestStart(now);
   if (startAt < earliest) {
-    return new Refusal(
-      'too_early',
-      `Too soon to start: earliest ${corridor.moment(earliest, now)}.`,
-      { field: 'startAt', earliestStartAt: new Date(earliest).toISOString() },
-    );
+    // Without its seconds, the earliest start could read the same as the one being refused.
+    const shown =
+      startAt < earliestSlot(now)
+        ? corridor.dayTimeAndZone(earliest, now)
+        : corridor.dayAndStart(earliest, now, true);
+    return new Refusal('too_early', `Too soon to start: earliest ${shown}.`, {
+      field: 'startAt',
+      earliestStartAt: new Date(earliest).toISOString(),
+    });
   }
   if (startAt > latestStart(now)) {
     return new Refusal('too_far_ahead', 'Start must be within 30 days.', { field: 'startAt' });

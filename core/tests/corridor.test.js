@@ -6,7 +6,7 @@ import { DAY, HOUR, MINUTE } from '../src/limits.js';
 import { at, corridor, SEEDED } from './support.js';
 
 const utc = Date.parse;
-const shown = (instant) => corridor.moment(instant, instant);
+const shown = (instant) => corridor.dayTimeAndZone(instant, instant);
 
 for (const phoneZone of ['UTC', 'America/Los_Angeles', 'Asia/Kolkata', 'Pacific/Auckland']) {
   test(`corridor time is the same on a phone in ${phoneZone}`, () => {
@@ -30,14 +30,14 @@ test('a wall time that is not a date has no instant', () => {
 
 test('a time is given its day when that is not today', () => {
   const late = at('23:30');
-  assert.equal(corridor.when(late + 29 * MINUTE, late), '11:59 PM');
-  assert.equal(corridor.when(late + 30 * MINUTE, late), 'tomorrow, 12:00 AM');
-  assert.equal(corridor.when(late - DAY, late), 'yesterday, 11:30 PM');
-  assert.equal(corridor.when(late + 2 * DAY, late), 'Fri, Jan 8, 11:30 PM');
+  assert.equal(corridor.dayAndTime(late + 29 * MINUTE, late), '11:59 PM');
+  assert.equal(corridor.dayAndTime(late + 30 * MINUTE, late), 'tomorrow, 12:00 AM');
+  assert.equal(corridor.dayAndTime(late - DAY, late), 'yesterday, 11:30 PM');
+  assert.equal(corridor.dayAndTime(late + 2 * DAY, late), 'Fri, Jan 8, 11:30 PM');
   assert.equal(corridor.nextMidnight(late), late + 30 * MINUTE);
 });
 
-test('ruling 14: months are corridor months', () => {
+test('months are corridor months', () => {
   assert.equal(corridor.month(utc('2027-02-01T04:30Z')), '2027-01');
   assert.deepEqual(corridor.monthWindow('2027-03'), {
     from: utc('2027-03-01T05:00Z'),
@@ -51,6 +51,30 @@ test('a day that starts with a clock change still has a first instant', () => {
   const santiago = createCorridor({ timeZone: 'America/Santiago', zoneNames: {} });
   const midnight = santiago.nextMidnight(utc('2024-09-07T20:00Z'));
   assert.equal(santiago.stamp(midnight), 'Sep 8, 2024, 1:00:00 AM UTC-3');
+});
+
+test('midnight and month ends are right on the days around a clock change', () => {
+  assert.equal(corridor.nextMidnight(utc('2027-03-14T16:00Z')), utc('2027-03-15T04:00Z'));
+  assert.equal(corridor.nextMidnight(utc('2027-11-07T16:00Z')), utc('2027-11-08T05:00Z'));
+  const london = createCorridor({ timeZone: 'Europe/London', zoneNames: {} });
+  assert.equal(london.monthWindow('2024-04').from, utc('2024-03-31T23:00Z'));
+});
+
+test('a time that comes twice is the first that can still be meant', () => {
+  const earliest = utc('2027-11-07T01:50-04:00') + 15 * MINUTE;
+  assert.equal(shown(corridor.fromWall('2027-11-07T01:30', earliest)), '1:30 AM EST');
+  assert.equal(shown(corridor.fromWall('2027-11-07T01:30', earliest - DAY)), '1:30 AM EDT');
+});
+
+test('a start keeps its seconds, and is never shown earlier than it is', () => {
+  assert.equal(corridor.startClock(at('12:15')), '12:15 PM');
+  assert.equal(corridor.startClock(at('12:15:53')), '12:15:53 PM');
+  assert.equal(corridor.startClock(at('12:15:53') + 1), '12:15:54 PM');
+});
+
+test('a time beyond a clock change carries its zone', () => {
+  const now = utc('2027-11-07T01:10-04:00');
+  assert.equal(corridor.dayAndTime(now + HOUR, now), '1:10 AM EST');
 });
 
 test('zone names cover both seasons', () => {

@@ -93,3 +93,10 @@ test('ruling 9: a start is at most 30 days ahead', () => {
   assert.equal(startRefusal(now + 30 * DAY, now, corridor), null);
   assert.equal(startRefusal(now + 31 * DAY, now, corridor).code, 'too_far_ahead');
 });
+
+test('a start that is only seconds short is told the earliest to the second', () => {
+  assert.equal(
+    startRefusal(at('09:16'), at('09:01:20'), corridor).message,
+    'Too soon to start: earliest 9:16:20 AM EST.',
+  );
+});

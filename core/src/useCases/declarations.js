@@ -39,12 +39,12 @@ export function declarationUseCases(context) {
   function requireFree(vehicle, declarations, now) {
     const other = liveForTransponder(declarations, vehicle.transponderNumber, now);
     if (!other) return;
-    const end = corridor.moment(other.endAt, now);
+    const end = corridor.dayTimeAndZone(other.endAt, now);
     if (other.userId !== vehicle.userId) {
       const message = `${vehicle.plate} is declared on another account until ${end}.`;
       throw new Refusal('vehicle_busy', message, { field: 'vehicleIds' });
     }
-    const span = `${corridor.when(other.startAt, now)} to ${end}`;
+    const span = `${corridor.dayAndStart(other.startAt, now)} to ${end}`;
     throw new Refusal('vehicle_busy', `${vehicle.plate} already has a declaration: ${span}.`, {
       field: 'vehicleIds',
       declarationId: other.id,

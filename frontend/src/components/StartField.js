@@ -10,7 +10,7 @@ export default function StartField({ start, now, corridor, error, onChange }) {
   return (
     <Labelled
       label={`${strings.declare.start} (${corridor.zone(start.at ?? now)})`}
-      hint={strings.declare.earliest(corridor.moment(earliest, now))}
+      hint={strings.declare.earliest(corridor.dayTimeAndZone(earliest, now))}
       error={error}
     >
       <StartPicker

@@ -16,7 +16,7 @@ import { api } from '../services/api';
 
 const words = strings.detail;
 
-function factsOf(declaration, { stamp, moment }) {
+function factsOf(declaration, { stamp, dayTimeAndZone }) {
   const { vehicles, occupants, createdAt, startAt, endAt, cancelledAt, extensions } = declaration;
   return [
     [words.vehicles, vehicles.map(words.vehicle).join('\n')],
@@ -26,7 +26,7 @@ function factsOf(declaration, { stamp, moment }) {
     [words.declaredAt, stamp(createdAt)],
     ...extensions.map(({ at, oldEndAt, newEndAt }, index) => [
       words.extension(index + 1),
-      words.extended(stamp(at), moment(oldEndAt, at), moment(newEndAt, at)),
+      words.extended(stamp(at), dayTimeAndZone(oldEndAt, at), dayTimeAndZone(newEndAt, at)),
     ]),
     ...(cancelledAt === null ? [] : [[words.cancelledAt, stamp(cancelledAt)]]),
     [words.reference, declaration.id],

@@ -33,7 +33,7 @@ export default function DeclareScreen({ navigation, route }) {
   // Never part of the draft: each declaration is attested afresh.
   const [isAttested, setAttested] = useState(false);
   const { form, plan, now, change, confirm } = useTripForm(isScheduled, ({ startAt }) => {
-    toast(words.done(corridor.when(startAt, serverNow())));
+    toast(words.done(corridor.dayAndTime(startAt, serverNow())));
     if (navigation.isFocused()) navigation.goBack();
   });
   const { trip, errors } = plan;
@@ -48,7 +48,10 @@ export default function DeclareScreen({ navigation, route }) {
       <AppText testID="summary" kind="note" color={colors.tealDark} center>
         <AppText kind="strong" color={colors.tealDark}>
           {trip
-            ? words.window(corridor.moment(trip.startAt, now), corridor.moment(trip.endAt, now))
+            ? words.window(
+                corridor.dayTimeAndZone(trip.startAt, now),
+                corridor.dayTimeAndZone(trip.endAt, now),
+              )
             : errors.vehicles || words.fixFirst}
         </AppText>
         {trip && `\n${words.who(platesOf(plan), trip.request.occupants)}`}

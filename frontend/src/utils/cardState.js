@@ -21,7 +21,7 @@ function idleCard(vehicle, declaration, now, { corridor }) {
   return justEnded
     ? {
         state: 'ended',
-        status: words.ended(corridor.when(declaration.endAt, now)),
+        status: words.ended(corridor.dayAndTime(declaration.endAt, now)),
         detail: words.tollsApply,
       }
     : { state: 'none', status: words.off, detail: words.tollsApply };
@@ -29,7 +29,7 @@ function idleCard(vehicle, declaration, now, { corridor }) {
 
 // What an active card says about the deadline that matters.
 function deadlineNote(vehicle, declaration, now, { corridor, offline }) {
-  const end = corridor.when(declaration.endAt, now);
+  const end = corridor.dayAndTime(declaration.endAt, now);
   const obstacle = extendObstacle(declaration, now);
   if (obstacle === 'cancelled') return note('warning', words.cancelled(end));
   if (obstacle === 'too_late') return note('warning', words.tooLate(end));
@@ -37,7 +37,7 @@ function deadlineNote(vehicle, declaration, now, { corridor, offline }) {
   if (!isVerified(vehicle)) return null;
 
   const left = extendDeadline(declaration) - now;
-  const deadline = corridor.when(extendDeadline(declaration), now);
+  const deadline = corridor.dayAndTime(extendDeadline(declaration), now);
   const tone = left <= DEADLINE_WARNING ? 'warning' : 'plain';
   if (offline) return note(tone, words.reconnectBy(deadline));
   if (tone === 'plain') return note(tone, words.extendBy(deadline));
@@ -56,9 +56,9 @@ const LIVE_CARDS = {
   pending: (vehicle, declaration, now, { corridor }) => ({
     status: words.pending,
     countdown: { to: declaration.startAt, span: LEAD_TIME, caption: words.untilStart },
-    detail: words.starts(corridor.whenExactly(declaration.startAt, now)),
+    detail: words.starts(corridor.dayAndStart(declaration.startAt, now)),
     notes: [
-      note('strip', words.tollsUntilStart(corridor.when(declaration.endAt, now))),
+      note('strip', words.tollsUntilStart(corridor.dayAndTime(declaration.endAt, now))),
       extendObstacle(declaration, now) === 'too_long' && note('plain', words.atLimit),
     ],
   }),
@@ -72,7 +72,7 @@ const LIVE_CARDS = {
       withHours: true,
       isUrgent: now >= extendDeadline(declaration) - DEADLINE_WARNING,
     },
-    detail: words.ends(context.corridor.when(declaration.endAt, now)),
+    detail: words.ends(context.corridor.dayAndTime(declaration.endAt, now)),
     zone: context.corridor.zone(declaration.endAt),
     notes: [!declaration.isElsewhere && deadlineNote(vehicle, declaration, now, context)],
   }),

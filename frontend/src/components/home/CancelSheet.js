@@ -19,9 +19,12 @@ function outcomeOf(declaration, now, corridor) {
   if (!isLive(declaration, now)) return [undefined, words.over];
   const cancelled = cancel(declaration, now);
   if (statusAt(cancelled, now) === 'cancelled') {
-    return [words.neverStarts, words.neverStartsHint(corridor.moment(declaration.startAt, now))];
+    return [
+      words.neverStarts,
+      words.neverStartsHint(corridor.dayTimeAndZone(declaration.startAt, now)),
+    ];
   }
-  const end = corridor.moment(cancelled.endAt, now);
+  const end = corridor.dayTimeAndZone(cancelled.endAt, now);
   return cancelled.endAt === declaration.endAt
     ? [words.endStays(end), words.endStaysHint]
     : [words.endsEarly(end), words.endsEarlyHint];
@@ -35,7 +38,7 @@ export default function CancelSheet({ declaration, onClose }) {
   const action = useAction(async () => {
     const cancelled = await cancelTrip(sync, declaration);
     const neverStarts = statusAt(cancelled, now) === 'cancelled';
-    toast(neverStarts ? words.done : words.doneUntil(corridor.when(cancelled.endAt, now)));
+    toast(neverStarts ? words.done : words.doneUntil(corridor.dayAndTime(cancelled.endAt, now)));
     onClose();
   });
 

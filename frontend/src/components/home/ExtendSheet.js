@@ -41,7 +41,7 @@ export default function ExtendSheet({ declaration, onClose }) {
   const wasRefused = action.error && !action.error.unanswered;
   const hasMoved = endAt > endWhenSent && !wasRefused;
   const finish = useEffectEvent(() => {
-    toast(words.done(corridor.when(endAt, now)));
+    toast(words.done(corridor.dayAndTime(endAt, now)));
     onClose();
   });
   useEffect(() => {
@@ -69,10 +69,10 @@ export default function ExtendSheet({ declaration, onClose }) {
             most={most}
             onChange={setWanted}
           />
-          <Notice title={words.newEnd(corridor.moment(endAt + minutes * MINUTE, now))}>
+          <Notice title={words.newEnd(corridor.dayTimeAndZone(endAt + minutes * MINUTE, now))}>
             {words.currentEnd(
-              corridor.when(endAt, now),
-              corridor.when(extendDeadline(declaration), now),
+              corridor.dayAndTime(endAt, now),
+              corridor.dayAndTime(extendDeadline(declaration), now),
             )}
           </Notice>
           <WriteFailure error={action.error} />

@@ -18,7 +18,9 @@ export default function Greeting({ now, onDemo }) {
       {!isLarge && <Well icon="person" />}
       <View style={styles.names}>
         <AppText kind="note" color={colors.muted}>
-          {isUpdating ? strings.home.updating(corridor.when(home.asOf, now)) : strings.home.welcome}
+          {isUpdating
+            ? strings.home.updating(corridor.dayAndTime(home.asOf, now))
+            : strings.home.welcome}
         </AppText>
         <AppText role="heading" aria-level={1} kind="heading" color={colors.teal} numberOfLines={1}>
           {user?.name.split(' ')[0] ?? strings.home.title}
