@@ -8,13 +8,17 @@ import { ROOT } from './run.js';
 
 const OUTPUT = path.join(ROOT, 'frontend/dist');
 const STAMP = path.join(OUTPUT, '.sources');
+const APP_FOLDERS = ['src', 'assets', 'public', 'plugins'];
+const APP_FILES = readdirSync(path.join(ROOT, 'frontend')).filter((name) =>
+  /\.js(on)?$/.test(name),
+);
 const SOURCES = [
   'package-lock.json',
   'core/src',
-  ...['src', 'assets', 'App.js', 'index.js', 'app.json', 'babel.config.js', 'metro.config.js'].map(
-    (name) => `frontend/${name}`,
-  ),
-];
+  ...[...APP_FOLDERS, ...APP_FILES].map((name) => `frontend/${name}`),
+]
+  .map((source) => path.join(ROOT, source))
+  .filter(existsSync);
 
 const filesIn = (place) =>
   statSync(place).isDirectory()
@@ -22,8 +26,9 @@ const filesIn = (place) =>
     : [place];
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? '';
-const hash = createHash('sha256').update(apiUrl);
-for (const file of SOURCES.flatMap((source) => filesIn(path.join(ROOT, source)))) {
+const compiledIn = [apiUrl, process.env.EXPO_PUBLIC_PRIVACY_URL ?? ''];
+const hash = createHash('sha256').update(JSON.stringify(compiledIn));
+for (const file of SOURCES.flatMap(filesIn)) {
   hash.update(path.relative(ROOT, file)).update(readFileSync(file));
 }
 const stamp = hash.digest('hex');

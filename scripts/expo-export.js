@@ -8,6 +8,7 @@ export function expoExport(platform, output, { apiUrl = '', project = 'frontend'
   if (process.platform === 'linux' && process.arch !== 'x64') args.push('--no-bytecode');
   run('npx', args, {
     cwd: path.join(ROOT, project),
-    env: { ...QUIET_EXPO, EXPO_PUBLIC_API_URL: apiUrl, ...env },
+    // frontend/.env.production holds the phone release's settings, which are not this build's.
+    env: { ...QUIET_EXPO, EXPO_NO_DOTENV: '1', EXPO_PUBLIC_API_URL: apiUrl, ...env },
   });
 }

@@ -2,22 +2,33 @@
 import { spawn } from 'node:child_process';
 import { networkInterfaces } from 'node:os';
 import path from 'node:path';
-import { QUIET_EXPO, ROOT, run } from './run.js';
+import { lanAddress } from './lan-address.js';
+import { fail, ROOT, run } from './run.js';
 
-const host =
-  process.env.PHONE_HOST ??
-  Object.values(networkInterfaces())
-    .flat()
-    .find(({ family, internal }) => family === 'IPv4' && !internal)?.address;
-if (!host) {
-  console.error(
-    "No network found. Join the phone's Wi-Fi, or set PHONE_HOST to this computer's address.",
-  );
-  process.exit(1);
+const EXPO_COMMANDS = {
+  go: ['start', '--go'],
+  ios: ['run:ios', '--device'],
+  android: ['run:android', '--device'],
+};
+const [target = 'go'] = process.argv.slice(2);
+if (!Object.hasOwn(EXPO_COMMANDS, target)) fail('Usage: npm run phone [ios | android]');
+
+function chooseNetwork() {
+  if (process.env.PHONE_HOST) return { name: 'PHONE_HOST', address: process.env.PHONE_HOST };
+  try {
+    return lanAddress(networkInterfaces());
+  } catch (error) {
+    return fail(error.message);
+  }
 }
+const { name, address: host } = chooseNetwork();
 const port = process.env.PORT ?? '3000';
 
-console.log(`The demo and its public logins are open to everyone on the network of ${host}.`);
+console.log(`Using ${host} (${name}). If the phone is on another network, set PHONE_HOST.`);
+console.log('The demo and its public logins are open to everyone on that network.');
+if (target === 'go') {
+  console.log('It needs the Expo Go for SDK 57, and on an iPhone a sign-in: see docs/phones.md.');
+}
 const server = spawn(process.execPath, ['backend/bin/hov-declare.js'], {
   cwd: ROOT,
   stdio: ['ignore', 'inherit', 'inherit'],
@@ -32,10 +43,11 @@ const server = spawn(process.execPath, ['backend/bin/hov-declare.js'], {
 });
 process.on('exit', () => server.kill());
 
-run('npx', ['expo', 'start'], {
+run('npx', ['expo', ...EXPO_COMMANDS[target]], {
   cwd: path.join(ROOT, 'frontend'),
   env: {
-    ...QUIET_EXPO,
+    // Not offline: that drops the Expo sign-in, without which Expo Go on an iPhone will not open it.
+    EXPO_NO_TELEMETRY: '1',
     REACT_NATIVE_PACKAGER_HOSTNAME: host,
     EXPO_PUBLIC_API_URL: process.env.EXPO_PUBLIC_API_URL ?? `http://${host}:${port}`,
   },
