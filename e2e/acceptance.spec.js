@@ -63,7 +63,7 @@ test('check 3: three taps give PENDING, then HOV ON at 08:15 until 10:15', async
   await phone.attest();
   await phone.tap('Confirm');
   const card = phone.card(sam.van);
-  await expect(card).toContainText(/PENDING.*15:00.*Starts 8:15:00 AM/);
+  await expect(card).toContainText(/PENDING.*15:00.*Starts 8:15 AM/);
   await phone.passTo(at('08:14:59'));
   await expect(card).toContainText(/PENDING.*00:01/);
   await phone.page.clock.runFor(1000);
@@ -95,9 +95,9 @@ test('check 5: a start at 09:10 is rejected, and 09:15 is offered', async ({ pho
 
 test('check 6: extending by 1 h at 09:30 ends at 11:15, and is recorded', async ({
   phone,
-  onTrip,
+  openOnDeclaration,
 }) => {
-  const { card } = await onTrip('09:30');
+  const { card } = await openOnDeclaration('09:30');
   await phone.tap('Extend');
   await phone.sheet.getByRole('radio', { name: '1 h' }).click();
   await expect(phone.sheet).toContainText('New end: 11:15 AM EST');
@@ -107,8 +107,8 @@ test('check 6: extending by 1 h at 09:30 ends at 11:15, and is recorded', async 
   await expect(phone.text('End moved from 10:15 AM EST to 11:15 AM EST')).toBeVisible();
 });
 
-test('check 7: at 10:05 it is too late to extend', async ({ phone, onTrip }) => {
-  const { card } = await onTrip('09:59');
+test('check 7: at 10:05 it is too late to extend', async ({ phone, openOnDeclaration }) => {
+  const { card } = await openOnDeclaration('09:59');
   await phone.tap('Extend');
   await phone.passTo(at('10:05'));
   await expect(phone.sheet).toContainText('Too late to extend');
@@ -142,8 +142,8 @@ test('check 8: a cancelled scheduled declaration appears in History', async ({
   await expect(phone.text('Cancelled before its start')).toBeVisible();
 });
 
-test('check 9: cancelling at 09:00 counts down to 09:15', async ({ phone, onTrip }) => {
-  const { card } = await onTrip('08:59');
+test('check 9: cancelling at 09:00 counts down to 09:15', async ({ phone, openOnDeclaration }) => {
+  const { card } = await openOnDeclaration('08:59');
   await phone.tap('Cancel');
   await expect(phone.sheet).toContainText('HOV ends 9:14 AM EST');
   await phone.passTo(at('09:00'));
@@ -160,9 +160,9 @@ test('check 9: cancelling at 09:00 counts down to 09:15', async ({ phone, onTrip
 test('check 10: offline, Home shows cached cards, the banner and disabled buttons', async ({
   phone,
   page,
-  onTrip,
+  openOnDeclaration,
 }) => {
-  const { card } = await onTrip('08:52');
+  const { card } = await openOnDeclaration('08:52');
   await phone.cutApi();
   await page.reload();
   await phone.park();

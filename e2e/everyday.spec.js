@@ -11,7 +11,7 @@ test('a wrong password is an inline error, and the email is kept', async ({ phon
   await expect(phone.field('Email')).toHaveValue(sam.user.email);
 });
 
-test('ruling 22: Driving locks the app for 60 s, and a restart does not shorten that', async ({
+test('Driving locks the app for 60 s, and a restart does not shorten that', async ({
   phone,
   page,
   server,
@@ -76,8 +76,8 @@ test('a vehicle is corrected, checked again, and deleted', async ({ phone, page,
   await expect(page.getByRole('dialog')).toBeHidden();
 });
 
-test('while live, a vehicle can only be renamed', async ({ phone, page, onTrip }) => {
-  const { sam } = await onTrip('09:00');
+test('while live, a vehicle can only be renamed', async ({ phone, page, openOnDeclaration }) => {
+  const { sam } = await openOnDeclaration('09:00');
   await phone.openTab('Vehicles');
   await openRow(page, sam.van.plate);
   await expect(phone.button('Delete vehicle')).toBeDisabled();
@@ -153,13 +153,13 @@ test('name, phone and password can be changed; a wrong password does not sign ou
   ok(await server.signIn(sam.user.email, 'a new password'));
 });
 
-test('ruling 20: signing out keeps HOV, and leaves nothing for the next user', async ({
+test('signing out keeps HOV, and leaves nothing for the next user', async ({
   phone,
   page,
   server,
-  onTrip,
+  openOnDeclaration,
 }) => {
-  const { sam, card } = await onTrip('09:00');
+  const { sam, card } = await openOnDeclaration('09:00');
   await phone.openTab('Account');
   await phone.tap('Sign out');
   await expect(phone.sheet).toContainText('does not cancel HOV');

@@ -1,5 +1,5 @@
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import GestureRoot from './src/components/GestureRoot';
+import GestureRoot from './src/components/common/GestureRoot';
 import Launch from './src/navigation/Launch';
 import MisconfiguredScreen from './src/screens/MisconfiguredScreen';
 import { apiAddress } from './src/services/apiAddress';

@@ -18,13 +18,13 @@ export const test = base.extend({
     expect(crashes).toEqual([]);
   },
 
-  /** Opens Home at a stopped `time`, on a trip from 08:15 to 10:15. */
-  onTrip: ({ phone, server }, use) =>
+  /** Opens Home at a stopped `time`, on a declaration from 08:15 to 10:15. */
+  openOnDeclaration: ({ phone, server }, use) =>
     use(async (time) => {
       const sam = await server.commuter();
-      const trip = ok(await sam.declare(sam.van));
+      const declaration = ok(await sam.declare(sam.van));
       await phone.stopClock(at(time));
       await phone.open(sam);
-      return { sam, trip, card: phone.card(sam.van) };
+      return { sam, declaration, card: phone.card(sam.van) };
     }),
 });

@@ -54,7 +54,7 @@ const signedOut = (next) => async (phone, server) => {
   await next?.(phone, server);
 };
 
-export const HERO_SCENES = {
+export const COUNTDOWN_SCENES = {
   pending: trip('08:02:42'),
   active: trip('08:30'),
   'extend-soon': trip('09:54'),
@@ -66,7 +66,7 @@ export const HERO_SCENES = {
 };
 
 export const SCENES = {
-  ...HERO_SCENES,
+  ...COUNTDOWN_SCENES,
   resting: trip('10:20', {
     cars: [VAN, ...OTHERS, pair('044000001166', 'PWX8832')],
     before: (sam) => sam.declare(sam.vehicles[1], { startAt: at('07:30', '2027-01-07') }),

@@ -57,7 +57,7 @@ test.each([
   [
     'pending',
     { now: at('08:02:42') },
-    `PENDING | 12:18 | Starts 8:15:00 AM | strip: Tolls apply until then. Ends 10:15 AM. | ${BOTH}`,
+    `PENDING | 12:18 | Starts 8:15 AM | strip: Tolls apply until then. Ends 10:15 AM. | ${BOTH}`,
   ],
   [
     'active',

@@ -6,7 +6,7 @@ import {
   button,
   commuter,
   launch,
-  onTrip,
+  openOnDeclaration,
   openTab,
   pass,
   setClocks,
@@ -67,7 +67,7 @@ test('a start that is too soon is refused by the form', async () => {
 });
 
 test('Manage toll account opens the website, or gives its address if there is no browser', async () => {
-  await onTrip('09:00');
+  await openOnDeclaration('09:00');
   await openTab('Account');
   await tap('Manage toll account');
   expect(openBrowserAsync).toHaveBeenCalledWith('https://example.com/toll-account');
@@ -79,7 +79,7 @@ test('Manage toll account opens the website, or gives its address if there is no
 test('at 200% text the digits grow, and still fit a narrow phone', async () => {
   const usual = useWindowDimensions();
   useWindowDimensions.mockReturnValue({ width: 320, height: 568, fontScale: 2 });
-  await onTrip('09:00');
+  await openOnDeclaration('09:00');
   expect(screen.getByTestId('countdown')).toHaveStyle({ width: 240, fontSize: 61 });
   useWindowDimensions.mockReturnValue(usual);
 });
@@ -100,7 +100,7 @@ if (Platform.OS === 'android') {
       await pass();
       return wasHandled;
     }
-    await onTrip('09:00');
+    await openOnDeclaration('09:00');
     await tap('Cancel');
     await act(async () => screen.UNSAFE_getByType(Modal).props.onRequestClose());
     expect(screen.queryByText('Cancel HOV?')).toBeNull();

@@ -9,7 +9,7 @@ import {
   button,
   keychain,
   launch,
-  onTrip,
+  openOnDeclaration,
   openTab,
   pass,
   server,
@@ -30,14 +30,14 @@ async function switchFace(isOn) {
 }
 
 async function withFaceSignIn() {
-  const sam = await onTrip('09:00');
+  const sam = await openOnDeclaration('09:00');
   await switchFace(true);
   jest.clearAllMocks();
   return sam;
 }
 
 test('the token is kept in the secure store, and never in AsyncStorage', async () => {
-  await onTrip('09:00');
+  await openOnDeclaration('09:00');
   const stored = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
   expect(JSON.stringify(stored)).not.toContain(keychain.get('hov-declare.token'));
   await launch();
@@ -45,15 +45,15 @@ test('the token is kept in the secure store, and never in AsyncStorage', async (
 });
 
 test('a sign-in that outlives a reinstall is cleared', async () => {
-  await onTrip('09:00');
+  await openOnDeclaration('09:00');
   await AsyncStorage.clear();
   await launch();
   expect(button('Sign in')).toBeOnTheScreen();
   expect(keychain.size).toBe(0);
 });
 
-test('ruling 20: a failed keychain read never signs out', async () => {
-  await onTrip('09:00');
+test('a failed keychain read never signs out', async () => {
+  await openOnDeclaration('09:00');
   getItemAsync.mockRejectedValueOnce(new Error('locked'));
   await launch();
   expect(isOnHome()).toBe(true);
@@ -68,8 +68,8 @@ test.each([
   ['a 503', { status: 503, headers: { 'x-server-time': '2027-01-06T14:01:00.000Z' }, body: {} }],
   ["a Wi-Fi login page's 401", { status: 401, headers: {}, body: 'Log in' }],
   ["a Wi-Fi login page's 200", { status: 200, headers: {}, body: 'Log in' }],
-])('ruling 20: %s means offline, not signed out', async (name, reply) => {
-  await onTrip('09:00');
+])('%s means offline, not signed out', async (name, reply) => {
+  await openOnDeclaration('09:00');
   const answer = jest.spyOn(server, 'answer').mockResolvedValue(reply);
   await pass(MINUTE);
   answer.mockRestore();
@@ -79,7 +79,7 @@ test.each([
 
 test('signing out tells the server, and also works offline', async () => {
   for (const offline of [false, true]) {
-    await onTrip('09:00');
+    await openOnDeclaration('09:00');
     const headers = { authorization: `Bearer ${keychain.get('hov-declare.token')}` };
     switches.offline = offline;
     await openTab('Account');
@@ -93,7 +93,7 @@ test('signing out tells the server, and also works offline', async () => {
   }
 });
 
-test('ruling 21: a face that passes releases the token, with no device-passcode fallback', async () => {
+test('a face that passes releases the token, with no device-passcode fallback', async () => {
   await withFaceSignIn();
   await launch();
   expect(isOnHome()).toBe(true);
@@ -118,7 +118,7 @@ test.each([
     'unknown',
     'missing_usage_description',
   ].map((error) => [error, /did not work/]),
-])('ruling 21: %s leaves the token unread and falls back to the password', async (error, words) => {
+])('%s leaves the token unread and falls back to the password', async (error, words) => {
   const sam = await withFaceSignIn();
   authenticateAsync.mockResolvedValueOnce({ success: false, error });
   await launch();
@@ -150,7 +150,7 @@ test('after a face check that throws, its button tries again', async () => {
 });
 
 test('face sign-in turns on only after a check that passes, and can be turned off', async () => {
-  await onTrip('09:00');
+  await openOnDeclaration('09:00');
   authenticateAsync.mockResolvedValueOnce({ success: false, error: 'not_available' });
   await switchFace(true);
   expect(screen.UNSAFE_getByType(Switch).props.value).toBe(false);
@@ -165,7 +165,7 @@ test('face sign-in turns on only after a check that passes, and can be turned of
 });
 
 test('with no face enrolled, the switch says why it is off', async () => {
-  await onTrip('09:00');
+  await openOnDeclaration('09:00');
   isEnrolledAsync.mockResolvedValueOnce(false);
   await openTab('Account');
   expect(screen.getByText(/Face check is not set up/)).toBeOnTheScreen();

@@ -24,7 +24,7 @@ export default {
     keepEditing: 'Keep editing',
     span: (hours, minutes) =>
       [hours && `${hours} h`, minutes && `${minutes} min`].filter(Boolean).join(' '),
-    spokenSpan: (hours, minutes) =>
+    spokenDuration: (hours, minutes) =>
       [hours && plural(hours, 'hour'), minutes && plural(minutes, 'minute')]
         .filter(Boolean)
         .join(' '),
@@ -162,7 +162,7 @@ export default {
   },
   vehicles: {
     title: 'Vehicles',
-    count: (count, most) => `${count} of ${most} linked`,
+    count: (count, max) => `${count} of ${max} linked`,
     failed: 'Could not load your vehicles',
     add: 'Add Vehicle',
     edit: 'Edit Vehicle',

@@ -1,11 +1,11 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { NotLoaded } from '../components/Placeholder';
+import { NotLoaded } from '../components/common/Placeholder';
 import { useAuth } from '../context/AuthContext';
 import strings from '../i18n/strings';
 import DeclarationScreen from '../screens/DeclarationScreen';
 import DeclareScreen from '../screens/DeclareScreen';
-import DetailsScreen from '../screens/DetailsScreen';
+import NameAndPhoneScreen from '../screens/NameAndPhoneScreen';
 import PasswordScreen from '../screens/PasswordScreen';
 import RegisterScreen from '../screens/RegisterScreen';
 import SignInScreen from '../screens/SignInScreen';
@@ -29,7 +29,7 @@ const SIGNED_IN_SCREENS = {
   Declare: () => DeclareScreen,
   Declaration: () => DeclarationScreen,
   VehicleForm: () => VehicleFormScreen,
-  Details: () => DetailsScreen,
+  NameAndPhone: () => NameAndPhoneScreen,
   Password: () => PasswordScreen,
 };
 

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { NotLoaded } from '../components/Placeholder';
+import { NotLoaded } from '../components/common/Placeholder';
 import { useRemote } from '../hooks/useRemote';
 import { useSafeUse } from '../hooks/useSafeUse';
 import strings from '../i18n/strings';

@@ -4,7 +4,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Icon from '../components/Icon';
+import Icon from '../components/common/Icon';
 import { useHome } from '../hooks/useHome';
 import strings from '../i18n/strings';
 import AccountScreen from '../screens/AccountScreen';

@@ -1,5 +1,5 @@
 import { Activity } from 'react';
-import Toasts from '../components/Toasts';
+import Toasts from '../components/common/Toasts';
 import { AuthProvider } from '../context/AuthContext';
 import AppNavigator from './AppNavigator';
 

@@ -1,13 +1,13 @@
 import { openBrowserAsync } from 'expo-web-browser';
 import { useState } from 'react';
-import AppText from '../components/AppText';
-import ConfirmSheet from '../components/ConfirmSheet';
-import FaceToggle from '../components/FaceToggle';
-import Failure, { WriteFailure } from '../components/Failure';
-import OfflineBanner from '../components/OfflineBanner';
-import Page from '../components/Page';
-import { NotLoaded } from '../components/Placeholder';
-import Row from '../components/Row';
+import AppText from '../components/common/AppText';
+import ConfirmSheet from '../components/common/ConfirmSheet';
+import FaceToggle from '../components/account/FaceToggle';
+import Failure, { WriteFailure } from '../components/common/Failure';
+import OfflineBanner from '../components/common/OfflineBanner';
+import Page from '../components/common/Page';
+import { NotLoaded } from '../components/common/Placeholder';
+import Row from '../components/common/Row';
 import { useAuth } from '../context/AuthContext';
 import { useAction } from '../hooks/useAction';
 import { useHome } from '../hooks/useHome';
@@ -45,7 +45,7 @@ export default function AccountScreen({ navigation }) {
             icon="person"
             title={words.details}
             caption={[user.name, user.phone].filter(Boolean).join(' · ')}
-            onPress={() => navigation.navigate('Details')}
+            onPress={() => navigation.navigate('NameAndPhone')}
           />
           {user.hasPassword ? (
             <Row

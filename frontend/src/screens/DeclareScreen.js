@@ -6,17 +6,17 @@ import {
 } from '@hov-declare/core/limits';
 import { useState } from 'react';
 import { TextInput } from 'react-native';
-import AppText from '../components/AppText';
-import Button from '../components/Button';
-import Choice from '../components/Choice';
-import { WriteFailure } from '../components/Failure';
-import Labelled from '../components/Labelled';
-import Page from '../components/Page';
-import SpanPicker from '../components/SpanPicker';
-import StartField from '../components/StartField';
-import Stepper from '../components/Stepper';
+import AppText from '../components/common/AppText';
+import Button from '../components/common/Button';
+import Choice from '../components/common/Choice';
+import { WriteFailure } from '../components/common/Failure';
+import Labelled from '../components/common/Labelled';
+import Page from '../components/common/Page';
+import DurationPicker from '../components/common/DurationPicker';
+import StartField from '../components/declare/StartField';
+import Stepper from '../components/common/Stepper';
 import { useHome, useRefreshOnFocus } from '../hooks/useHome';
-import { useTripForm } from '../hooks/useTripForm';
+import { useDeclareForm } from '../hooks/useDeclareForm';
 import strings from '../i18n/strings';
 import { serverNow } from '../services/serverClock';
 import { toast } from '../services/toast';
@@ -32,7 +32,7 @@ export default function DeclareScreen({ navigation, route }) {
   const { corridor, offline } = useHome();
   // Never part of the draft: each declaration is attested afresh.
   const [isAttested, setAttested] = useState(false);
-  const { form, plan, now, change, confirm } = useTripForm(isScheduled, ({ startAt }) => {
+  const { form, plan, now, change, confirm } = useDeclareForm(isScheduled, ({ startAt }) => {
     toast(words.done(corridor.dayAndTime(startAt, serverNow())));
     if (navigation.isFocused()) navigation.goBack();
   });
@@ -95,12 +95,12 @@ export default function DeclareScreen({ navigation, route }) {
           onChange={(start) => change({ start })}
         />
       )}
-      <SpanPicker
+      <DurationPicker
         label={words.duration}
         quick={QUICK_MINUTES}
         value={form.durationMinutes}
-        least={MIN_TRIP_MINUTES}
-        most={MAX_TRIP_MINUTES}
+        min={MIN_TRIP_MINUTES}
+        max={MAX_TRIP_MINUTES}
         onChange={(durationMinutes) => change({ durationMinutes })}
       />
       <Labelled
@@ -111,8 +111,8 @@ export default function DeclareScreen({ navigation, route }) {
         <Stepper
           name={words.people}
           value={Math.round(Number(form.occupants)) || 0}
-          least={MIN_OCCUPANTS}
-          most={MAX_OCCUPANTS}
+          min={MIN_OCCUPANTS}
+          max={MAX_OCCUPANTS}
           onChange={(count) => change({ occupants: String(count) })}
         >
           <TextInput

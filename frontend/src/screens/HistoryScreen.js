@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import ButtonPair from '../components/ButtonPair';
-import HistoryFilterSheet, { HISTORY_FILTERS } from '../components/HistoryFilterSheet';
-import HistoryList from '../components/HistoryList';
-import OfflineBanner from '../components/OfflineBanner';
-import Page from '../components/Page';
+import ButtonRow from '../components/common/ButtonRow';
+import HistoryFilterSheet, { HISTORY_FILTERS } from '../components/history/HistoryFilterSheet';
+import HistoryList from '../components/history/HistoryList';
+import OfflineBanner from '../components/common/OfflineBanner';
+import Page from '../components/common/Page';
 import strings from '../i18n/strings';
 import styles from '../styles/HistoryScreen.styles';
 
@@ -26,7 +26,7 @@ export default function HistoryScreen() {
   const header = (
     <View style={styles.header}>
       <OfflineBanner />
-      <ButtonPair buttons={buttons} />
+      <ButtonRow buttons={buttons} />
     </View>
   );
 

@@ -1,16 +1,16 @@
 import { useState } from 'react';
 import { RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import ButtonPair from '../components/ButtonPair';
-import Discs from '../components/Discs';
+import ButtonRow from '../components/common/ButtonRow';
+import Discs from '../components/common/Discs';
 import CancelSheet from '../components/home/CancelSheet';
 import DemoSheet from '../components/home/DemoSheet';
 import ExtendSheet from '../components/home/ExtendSheet';
 import Greeting from '../components/home/Greeting';
-import Hero from '../components/home/Hero';
-import RestingCard from '../components/home/RestingCard';
-import OfflineBanner from '../components/OfflineBanner';
-import VehiclesOrElse from '../components/VehiclesOrElse';
+import LargeCard from '../components/home/LargeCard';
+import VehicleRow from '../components/home/VehicleRow';
+import OfflineBanner from '../components/common/OfflineBanner';
+import VehiclesPlaceholder from '../components/vehicles/VehiclesPlaceholder';
 import { useAction } from '../hooks/useAction';
 import { useAnnouncements } from '../hooks/useAnnouncements';
 import { useHome, useRefreshOnFocus } from '../hooks/useHome';
@@ -40,7 +40,7 @@ export default function HomeScreen({ navigation }) {
 
   function drawCard(card) {
     const { vehicle, declarationId: id, state } = card;
-    const Card = card.countdown ? Hero : RestingCard;
+    const Card = card.countdown ? LargeCard : VehicleRow;
     const destination =
       (id && ['Declaration', { id }]) ||
       (state === 'unverified' && ['VehicleForm', { id: vehicle.id }]);
@@ -64,7 +64,7 @@ export default function HomeScreen({ navigation }) {
     onPress: () => navigation.navigate('Declare', { isScheduled }),
   });
   const footer = cards.length > 0 && (
-    <ButtonPair
+    <ButtonRow
       style={!isLarge && styles.footer}
       buttons={[
         declareButton(strings.home.declare, 'people', 'solid', false),
@@ -86,7 +86,9 @@ export default function HomeScreen({ navigation }) {
         contentContainerStyle={styles.cards}
         refreshControl={<RefreshControl refreshing={pull.busy} onRefresh={pull.run} />}
       >
-        <VehiclesOrElse failureTitle={strings.home.failed}>{cards.map(drawCard)}</VehiclesOrElse>
+        <VehiclesPlaceholder failureTitle={strings.home.failed}>
+          {cards.map(drawCard)}
+        </VehiclesPlaceholder>
         {isLarge && footer}
         {isLarge && greeting}
       </ScrollView>

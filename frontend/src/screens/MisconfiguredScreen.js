@@ -1,5 +1,5 @@
-import Page from '../components/Page';
-import Placeholder from '../components/Placeholder';
+import Page from '../components/common/Page';
+import Placeholder from '../components/common/Placeholder';
 import strings from '../i18n/strings';
 import { tones } from '../theme/theme';
 

@@ -1,4 +1,4 @@
-import AccountForm from '../components/AccountForm';
+import AccountForm from '../components/account/AccountForm';
 import strings from '../i18n/strings';
 
 const words = strings.account;

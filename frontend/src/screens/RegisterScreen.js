@@ -1,10 +1,10 @@
 import { registration } from '@hov-declare/core/requests';
-import Button from '../components/Button';
-import Failure from '../components/Failure';
-import Field from '../components/Field';
-import LeaveGuard from '../components/LeaveGuard';
-import Page from '../components/Page';
-import Terms from '../components/Terms';
+import Button from '../components/common/Button';
+import Failure from '../components/common/Failure';
+import Field from '../components/common/Field';
+import LeaveGuard from '../components/common/LeaveGuard';
+import Page from '../components/common/Page';
+import Terms from '../components/signIn/Terms';
 import { useAuth } from '../context/AuthContext';
 import { useForm } from '../hooks/useForm';
 import strings from '../i18n/strings';

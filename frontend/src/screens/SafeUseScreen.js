@@ -1,6 +1,6 @@
-import Button from '../components/Button';
-import Page from '../components/Page';
-import Placeholder from '../components/Placeholder';
+import Button from '../components/common/Button';
+import Page from '../components/common/Page';
+import Placeholder from '../components/common/Placeholder';
 import strings from '../i18n/strings';
 import { tones } from '../theme/theme';
 

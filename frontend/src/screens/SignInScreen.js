@@ -1,11 +1,11 @@
 import { passwordLogin } from '@hov-declare/core/requests';
 import { useEffect, useEffectEvent } from 'react';
-import Button from '../components/Button';
-import Failure from '../components/Failure';
-import Field from '../components/Field';
-import Notice from '../components/Notice';
-import Page from '../components/Page';
-import Well from '../components/Well';
+import Button from '../components/common/Button';
+import Failure from '../components/common/Failure';
+import Field from '../components/common/Field';
+import Notice from '../components/common/Notice';
+import Page from '../components/common/Page';
+import IconCircle from '../components/common/IconCircle';
 import { useAuth } from '../context/AuthContext';
 import { useAction } from '../hooks/useAction';
 import { useForm } from '../hooks/useForm';
@@ -34,7 +34,7 @@ export default function SignInScreen({ navigation }) {
     <Page
       title={strings.common.appName}
       subtitle={words.tagline}
-      emblem={<Well icon="people" size={64} />}
+      emblem={<IconCircle icon="people" size={64} />}
     >
       <Notice role="alert" tone={tones.warning} icon="alert-circle">
         {problem}

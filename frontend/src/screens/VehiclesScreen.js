@@ -1,13 +1,13 @@
 import { MAX_VEHICLES } from '@hov-declare/core/limits';
 import { isVerified, unverifiedReason, VEHICLE_LIMIT_MESSAGE } from '@hov-declare/core/vehicle';
-import AppText from '../components/AppText';
-import Button from '../components/Button';
-import Notice from '../components/Notice';
-import OfflineBanner from '../components/OfflineBanner';
-import Page from '../components/Page';
-import Row from '../components/Row';
-import StatusBadge from '../components/StatusBadge';
-import VehiclesOrElse from '../components/VehiclesOrElse';
+import AppText from '../components/common/AppText';
+import Button from '../components/common/Button';
+import Notice from '../components/common/Notice';
+import OfflineBanner from '../components/common/OfflineBanner';
+import Page from '../components/common/Page';
+import Row from '../components/common/Row';
+import StatusBadge from '../components/common/StatusBadge';
+import VehiclesPlaceholder from '../components/vehicles/VehiclesPlaceholder';
 import { useHome, useRefreshOnFocus } from '../hooks/useHome';
 import strings from '../i18n/strings';
 import { vehicleCaption } from '../utils/format';
@@ -39,7 +39,7 @@ export default function VehiclesScreen({ navigation }) {
       footer={footer}
     >
       <OfflineBanner />
-      <VehiclesOrElse failureTitle={words.failed}>
+      <VehiclesPlaceholder failureTitle={words.failed}>
         {vehicles.map((vehicle) => (
           <Row
             key={vehicle.id}
@@ -53,7 +53,7 @@ export default function VehiclesScreen({ navigation }) {
             {!isVerified(vehicle) && <AppText kind="note">{unverifiedReason(vehicle)}</AppText>}
           </Row>
         ))}
-      </VehiclesOrElse>
+      </VehiclesPlaceholder>
     </Page>
   );
 }

@@ -4,14 +4,14 @@ import { setApiToken } from './api';
 import { canCheckFace, faceProblem } from './faceCheck';
 import { createHomeSync } from './homeSync';
 import { clearCaches, readCache } from './localCache';
-import { vault } from './vault';
+import { secretStorage } from './secretStorage';
 
 const [OWNER, TOKEN, FACE_GATE] = ['hov-declare.owner', 'hov-declare.token', 'hov-declare.face'];
 const KEYS = [OWNER, TOKEN, FACE_GATE];
 const SIGNED_OUT = { status: 'signedOut' };
 
 // A keychain read can fail once, just after the phone is unlocked. That must not sign anyone out.
-const readSecret = (key) => vault.read(key).catch(() => vault.read(key));
+const readSecret = (key) => secretStorage.read(key).catch(() => secretStorage.read(key));
 const unreadable = () => ({ status: 'locked', problem: strings.signIn.keychain });
 
 async function open(userId, token, known) {
@@ -21,7 +21,7 @@ async function open(userId, token, known) {
 }
 
 async function openSaved(checkFace) {
-  await vault.clearIfFirstRun(KEYS);
+  await secretStorage.clearIfFirstRun(KEYS);
   const [userId, isGated] = await Promise.all([readSecret(OWNER), readSecret(FACE_GATE)]);
   if (!userId) return SIGNED_OUT;
   if (isGated) {
@@ -42,14 +42,16 @@ export const unlockSignIn = () => openSaved(faceProblem).catch(unreadable);
 
 /** Asks for a face at each launch, if the account wants it and this phone can. */
 export const setFaceGate = async (isWanted) =>
-  isWanted && (await canCheckFace()) ? vault.write(FACE_GATE, 'on') : vault.remove(FACE_GATE);
+  isWanted && (await canCheckFace())
+    ? secretStorage.write(FACE_GATE, 'on')
+    : secretStorage.remove(FACE_GATE);
 
 async function saveSignIn(user, token) {
   // The owner goes first and returns last, so a token is never paired with another user's cache.
-  await vault.remove(OWNER);
-  await vault.write(TOKEN, token);
+  await secretStorage.remove(OWNER);
+  await secretStorage.write(TOKEN, token);
   await setFaceGate(user.biometricEnabled);
-  await vault.write(OWNER, user.id);
+  await secretStorage.write(OWNER, user.id);
 }
 
 export async function beginSignIn({ token, user }) {
@@ -61,6 +63,6 @@ export async function beginSignIn({ token, user }) {
 export async function endSignIn(sync) {
   sync.close();
   setApiToken(null);
-  await Promise.allSettled([...KEYS.map(vault.remove), clearCaches()]);
+  await Promise.allSettled([...KEYS.map(secretStorage.remove), clearCaches()]);
   return SIGNED_OUT;
 }

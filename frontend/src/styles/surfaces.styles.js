@@ -22,7 +22,7 @@ export default StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 14, padding: 14 },
   rowFooter: { paddingHorizontal: 14, paddingBottom: 14 },
   words: { flex: 1, gap: 3 },
-  well: { alignItems: 'center', justifyContent: 'center', borderRadius: 999 },
+  iconCircle: { alignItems: 'center', justifyContent: 'center', borderRadius: 999 },
 
   // ── Strips and badges ──
   notice: {

@@ -46,7 +46,7 @@ export const heroes = {
 
 export const inverse = ({ ink, ground }) => tone(ground, ink);
 
-export const sizes = { target: 48, control: 56, well: 46, gutter: 20, column: 520 };
+export const sizes = { target: 48, control: 56, iconCircle: 46, gutter: 20, column: 520 };
 export const radii = { badge: 10, control: 16, card: 20, sheet: 30 };
 /** Centres content, and keeps it phone-width on a tablet or in a browser. */
 export const column = {

@@ -2,7 +2,7 @@ import { extendDeadline, extendObstacle, statusAt } from '@hov-declare/core/decl
 import { JUST_ENDED_SPAN, LEAD_TIME, MINUTE } from '@hov-declare/core/limits';
 import { isVerified, unverifiedReason } from '@hov-declare/core/vehicle';
 import strings from '../i18n/strings';
-import { spokenSpan } from './format';
+import { spokenDuration } from './format';
 
 const words = strings.card;
 const DEADLINE_WARNING = 10 * MINUTE;
@@ -101,7 +101,7 @@ function sentenceFor({ plate, nickname }, { status, countdown, detail, zone, not
   const parts = [
     nickname ? `${plate}, ${nickname}` : plate,
     status,
-    countdown && `${spokenSpan(countdown.to - now)} ${countdown.caption}`,
+    countdown && `${spokenDuration(countdown.to - now)} ${countdown.caption}`,
     zone ? `${detail} ${zone}` : detail,
     ...notes.map(({ text }) => text),
   ];

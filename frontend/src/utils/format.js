@@ -15,12 +15,13 @@ export const nextStep = (now, anchor, step) =>
   anchor + (Math.floor((now - anchor) / step) + 1) * step;
 
 /** "1 h 30 min" */
-export const spanLabel = (minutes) => strings.common.span(Math.floor(minutes / 60), minutes % 60);
+export const durationLabel = (minutes) =>
+  strings.common.span(Math.floor(minutes / 60), minutes % 60);
 
 /** "1 hour 30 minutes", rounded up to the minute. */
-export function spokenSpan(span) {
+export function spokenDuration(span) {
   const minutes = Math.ceil(span / MINUTE);
-  return strings.common.spokenSpan(Math.floor(minutes / 60), minutes % 60);
+  return strings.common.spokenDuration(Math.floor(minutes / 60), minutes % 60);
 }
 
 export const platesOf = ({ vehicles }) => vehicles.map(({ plate }) => plate).join(', ');

@@ -53,12 +53,12 @@ export async function commuter() {
   const { token, user } = await call('POST', '/auth/register', registration);
   headers.authorization = `Bearer ${token}`;
   const van = await call('POST', '/vehicles', pair);
-  const declare = (trip) =>
+  const declare = (declaration) =>
     call('POST', '/declarations', {
       vehicleIds: [van.id],
       occupants: 3,
       durationMinutes: 120,
-      ...trip,
+      ...declaration,
     });
   return { user, van, call, declare, card: () => screen.getByTestId(`card-${van.plate}`) };
 }
@@ -93,12 +93,12 @@ export async function signIn({ user }) {
   await tap('Sign in');
 }
 
-/** Opens Home at `time`, on a trip from 08:15 to 10:15. */
-export async function onTrip(time, phoneTime = time) {
+/** Opens Home at `time`, on a declaration from 08:15 to 10:15. */
+export async function openOnDeclaration(time, phoneTime = time) {
   const sam = await commuter();
-  const trip = await sam.declare();
+  const declaration = await sam.declare();
   await setClocks(at(time), at(phoneTime));
   await launch();
   await signIn(sam);
-  return { ...sam, trip };
+  return { ...sam, declaration };
 }

@@ -7,10 +7,10 @@ import { cancelTrip } from '../../services/homeWrites';
 import { toast } from '../../services/toast';
 import { tones } from '../../theme/theme';
 import { platesOf } from '../../utils/format';
-import AppText from '../AppText';
-import ConfirmSheet from '../ConfirmSheet';
-import { WriteFailure } from '../Failure';
-import Notice from '../Notice';
+import AppText from '../common/AppText';
+import ConfirmSheet from '../common/ConfirmSheet';
+import { WriteFailure } from '../common/Failure';
+import Notice from '../common/Notice';
 
 const words = strings.cancel;
 

@@ -1,5 +1,5 @@
 import strings from '../../i18n/strings';
-import ButtonPair from '../ButtonPair';
+import ButtonRow from '../common/ButtonRow';
 
 export default function CardActions({ card, tone, onAction }) {
   const button = (action, icon, look) =>
@@ -14,5 +14,5 @@ export default function CardActions({ card, tone, onAction }) {
     button('extend', 'add-circle', extendLook),
     button('cancel', 'close-circle-outline', 'outline'),
   ];
-  return card.cancel ? <ButtonPair buttons={buttons} /> : null;
+  return card.cancel ? <ButtonRow buttons={buttons} /> : null;
 }

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
-import styles from '../../styles/Hero.styles';
+import styles from '../../styles/LargeCard.styles';
 import { colors, tones } from '../../theme/theme';
-import AppText from '../AppText';
+import AppText from '../common/AppText';
 
 /** The strips under a card's time. A 'plain' one has no ground of its own. */
 export default function CardNotes({ notes, ink }) {

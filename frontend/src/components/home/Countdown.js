@@ -3,10 +3,10 @@ import { Text, useWindowDimensions, View } from 'react-native';
 import { CountdownCircleTimer } from 'react-native-countdown-circle-timer';
 import { useServerNow } from '../../hooks/useServerNow';
 import { useTextScale } from '../../hooks/useTextScale';
-import styles from '../../styles/Hero.styles';
+import styles from '../../styles/LargeCard.styles';
 import { colors, sizes } from '../../theme/theme';
 import { countdownDigits, nextStep } from '../../utils/format';
-import AppText from '../AppText';
+import AppText from '../common/AppText';
 
 // One step moves the arc by a degree, which is about two pixels.
 const RING_STEPS = 360;

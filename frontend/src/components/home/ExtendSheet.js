@@ -13,11 +13,11 @@ import strings from '../../i18n/strings';
 import { extendTrip } from '../../services/homeWrites';
 import { toast } from '../../services/toast';
 import { platesOf } from '../../utils/format';
-import AppText from '../AppText';
-import ConfirmSheet from '../ConfirmSheet';
-import Failure, { WriteFailure } from '../Failure';
-import Notice from '../Notice';
-import SpanPicker from '../SpanPicker';
+import AppText from '../common/AppText';
+import ConfirmSheet from '../common/ConfirmSheet';
+import Failure, { WriteFailure } from '../common/Failure';
+import Notice from '../common/Notice';
+import DurationPicker from '../common/DurationPicker';
 
 const words = strings.extend;
 const QUICK_MINUTES = [15, 30, 60, 120];
@@ -28,8 +28,8 @@ export default function ExtendSheet({ declaration, onClose }) {
   const [wanted, setWanted] = useState(30);
   const [endWhenSent, setEndWhenSent] = useState(Infinity);
   const { endAt } = declaration;
-  const most = extensionRoom(declaration);
-  const minutes = Math.min(wanted, most);
+  const max = extensionRoom(declaration);
+  const minutes = Math.min(wanted, max);
   const obstacle = extendObstacle(declaration, now);
 
   const action = useAction(() => {
@@ -61,12 +61,12 @@ export default function ExtendSheet({ declaration, onClose }) {
         <Failure error={{ message: EXTEND_REFUSALS[obstacle] }} />
       ) : (
         <>
-          <SpanPicker
+          <DurationPicker
             label={words.added}
             quick={QUICK_MINUTES}
             value={minutes}
-            least={STEP_MINUTES}
-            most={most}
+            min={STEP_MINUTES}
+            max={max}
             onChange={setWanted}
           />
           <Notice title={words.newEnd(corridor.dayTimeAndZone(endAt + minutes * MINUTE, now))}>

@@ -4,9 +4,9 @@ import { useTextScale } from '../../hooks/useTextScale';
 import strings from '../../i18n/strings';
 import styles from '../../styles/HomeScreen.styles';
 import { colors } from '../../theme/theme';
-import AppText from '../AppText';
-import Button from '../Button';
-import Well from '../Well';
+import AppText from '../common/AppText';
+import Button from '../common/Button';
+import IconCircle from '../common/IconCircle';
 
 /** Home's header. Until the server has answered, it says how old the cards below it are. */
 export default function Greeting({ now, onDemo }) {
@@ -15,7 +15,7 @@ export default function Greeting({ now, onDemo }) {
   const isUpdating = home && !isFresh && !offline;
   return (
     <View style={styles.greeting}>
-      {!isLarge && <Well icon="person" />}
+      {!isLarge && <IconCircle icon="person" />}
       <View style={styles.names}>
         <AppText kind="note" color={colors.muted}>
           {isUpdating

@@ -1,0 +1,33 @@
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
+import styles from '../../styles/surfaces.styles';
+import { tones } from '../../theme/theme';
+import Notice from './Notice';
+
+// The library keeps the last toast mounted off screen. Its words must not linger there.
+const LOOKS = {
+  note: ({ text1, isVisible }) => (
+    <View aria-hidden style={styles.toast}>
+      <Notice tone={tones.dark} icon="information-circle">
+        {isVisible && text1}
+      </Notice>
+    </View>
+  ),
+};
+
+export default function Toasts() {
+  const { top } = useSafeAreaInsets();
+  return (
+    // A toast never takes a tap that was meant for what is under it.
+    <View style={styles.overlay}>
+      <Toast
+        type="note"
+        config={LOOKS}
+        topOffset={top + 10}
+        visibilityTime={2500}
+        swipeable={false}
+      />
+    </View>
+  );
+}
