@@ -14,4 +14,28 @@ export default {
     body: (plates) => `${plates}: tolls apply unless it was extended.`,
     finalBody: (plates) => `${plates}: tolls apply.`,
   },
+  setting: {
+    title: 'Reminders',
+    hint: 'Before a booked start, before extending closes, and at the end.',
+    browserLimit: 'They work only in a computer’s browser, while this tab is open.',
+    refused: 'Notifications are not allowed for this app. Allow them in Settings to get reminders.',
+    refusedInBrowser:
+      'This browser does not allow notifications here. Allow them in its site settings, then turn this on.',
+    openSettings: 'Open Settings',
+  },
+  offer: {
+    title: 'Get reminders?',
+    reason: 'Drivers cannot watch this screen. Reminders warn you before extending closes.',
+    accept: 'Remind me',
+    decline: 'No thanks',
+    on: 'Reminders are on.',
+    off: 'Reminders are off. The switch is in Account.',
+  },
+  exactAlarms: {
+    title: 'Get reminders on time',
+    reason:
+      'Android can deliver them an hour late, unless “Alarms & reminders” is allowed for HOV Declare.',
+    open: 'Open setting',
+    skip: 'Not now',
+  },
 };
