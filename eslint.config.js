@@ -77,7 +77,10 @@ export default [
         'error',
         {
           patterns: [
-            { regex: '^(?!\\.|zod/mini$|dayjs$|dayjs/plugin/utc)', message: 'core has no I/O.' },
+            {
+              regex: '^(?!\\.|zod/mini$|dayjs$|dayjs/plugin/utc|libphonenumber-js/min$)',
+              message: 'core has no I/O.',
+            },
           ],
         },
       ],

@@ -1,3 +1,4 @@
+import { maxHeaderSize } from 'node:http';
 import cors from '@fastify/cors';
 import { notFound } from '@hov-declare/core/refusal';
 import { toIso } from '@hov-declare/core/wire';
@@ -7,8 +8,10 @@ import { apiRoutes } from './routes/api.js';
 import { BODY_LIMIT, rawError, sendError } from './routes/errors.js';
 import { addOpenApi } from './routes/openApi.js';
 import { serializerFor } from './routes/replies.js';
-import { SECURITY_HEADERS } from './routes/securityHeaders.js';
+import { addSecurityHeaders } from './routes/securityHeaders.js';
 import { webAppRoutes } from './routes/webApp.js';
+
+const REQUEST_TIMEOUT_MS = 15_000;
 
 // Many clients send the JSON content type with no body, as on a DELETE.
 function acceptOnlyJson(app) {
@@ -20,13 +23,18 @@ function acceptOnlyJson(app) {
 }
 
 /** Builds the HTTP server over an open service, and closes the service with it. */
-export async function buildApp(config, { store, useCases }) {
+export async function buildApp(config, service) {
+  const { useCases, toll } = service;
   const serverTime = () => toIso(useCases.clock.now());
-  const stamp = (reply) => reply.headers(SECURITY_HEADERS).header('x-server-time', serverTime());
+  const stamp = (reply) => reply.header('x-server-time', serverTime());
   const app = Fastify({
     logger: loggerOptions(config.logLevel),
     bodyLimit: BODY_LIMIT,
-    requestTimeout: 15_000,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    // Node goes by the longer of its two timeouts, and by default looks only every 30 s.
+    http: { headersTimeout: REQUEST_TIMEOUT_MS, connectionsCheckingInterval: 1000 },
+    // A parameter that is too long is refused by its own schema, in words that name it.
+    routerOptions: { maxParamLength: maxHeaderSize },
     trustProxy: config.trustProxy,
     // Requests that arrive on an open connection during a drain are answered, not refused.
     return503OnClosing: false,
@@ -45,8 +53,12 @@ export async function buildApp(config, { store, useCases }) {
     stamp(reply);
     done();
   });
-  app.addHook('onClose', () => store.close());
+  app.addHook('onClose', () => service.close());
+  toll.onFailure(({ call, fault, error }) =>
+    app.log.error({ call, fault, err: error }, 'toll program failed'),
+  );
 
+  await addSecurityHeaders(app);
   if (config.corsOrigins) {
     await app.register(cors, {
       origin: config.corsOrigins,
@@ -55,7 +67,7 @@ export async function buildApp(config, { store, useCases }) {
     });
   }
   await addOpenApi(app);
-  await app.register(apiRoutes, { useCases, store, config });
+  await app.register(apiRoutes, { service, config });
   await webAppRoutes(app);
   return app;
 }

@@ -3,6 +3,7 @@ import { DEMO_PROGRAM } from '@hov-declare/core/demo/samples';
 import * as z from 'zod/mini';
 
 const LOOPBACK = /^(localhost|::1|127(\.\d+){3})$/;
+const MIN_KEY_LENGTH = 16;
 
 /** A fault in how the server is set up. Its message says what to change. */
 export class SettingsError extends Error {}
@@ -16,9 +17,9 @@ function isTimeZone(timeZone) {
 }
 
 const text = (fallback) => z._default(z.string(), fallback);
-const whole = (least, most, fallback) => {
-  const error = `must be a whole number from ${least} to ${most}`;
-  const fits = (value) => Number.isInteger(value) && value >= least && value <= most;
+const whole = (min, max, fallback) => {
+  const error = `must be a whole number from ${min} to ${max}`;
+  const fits = (value) => Number.isInteger(value) && value >= min && value <= max;
   return z._default(z.coerce.number({ error }).check(z.refine(fits, error)), fallback);
 };
 const toggle = z._default(z.stringbool({ error: 'must be 1 or 0' }), false);
@@ -46,10 +47,19 @@ const settings = z.object({
     protocol: /^https?$/,
     error: "must be the toll program's web address, such as https://tolls.example.com",
   }),
-  BACK_OFFICE_KEY: z.optional(z.string().check(z.regex(/^\S+$/, 'must not contain spaces'))),
+  BACK_OFFICE_KEY: z.optional(
+    z
+      .string()
+      .check(
+        z.regex(/^\S+$/, 'must not contain spaces'),
+        z.minLength(MIN_KEY_LENGTH, `must be ${MIN_KEY_LENGTH} or more random characters`),
+      ),
+  ),
+  TOLL_MODULE: z.optional(z.string()),
   RETENTION_DAYS: whole(1, 36500, 730),
   RATE_LIMIT_PER_MINUTE: whole(1, 1e9, 1200),
-  TRUST_PROXY: list,
+  USER_RATE_LIMIT_PER_MINUTE: whole(1, 1e9, 300),
+  TRUST_PROXY: z._default(list, ['loopback']),
   CORS_ORIGINS: list,
   LOG_LEVEL: z._default(z.enum(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(', ')}`), 'warn'),
   DEMO: toggle,
@@ -97,9 +107,11 @@ export function readConfig(environment) {
       ...(env.DEMO && { demo: true }),
     },
     backOfficeKey: env.BACK_OFFICE_KEY,
+    tollModule: env.TOLL_MODULE && path.resolve(env.TOLL_MODULE),
     retentionDays: env.RETENTION_DAYS,
     rateLimitPerMinute: env.RATE_LIMIT_PER_MINUTE,
-    trustProxy: env.TRUST_PROXY ?? false,
+    userRateLimitPerMinute: env.USER_RATE_LIMIT_PER_MINUTE,
+    trustProxy: env.TRUST_PROXY.join() === 'none' ? false : env.TRUST_PROXY,
     corsOrigins: env.CORS_ORIGINS,
     logLevel: env.LOG_LEVEL,
   };

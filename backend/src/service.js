@@ -1,12 +1,12 @@
 import { createDemoClock } from '@hov-declare/core/demo/clock';
-import { seedDemo } from '@hov-declare/core/demo/seed';
+import { seedDemo, startSampleDeclaration } from '@hov-declare/core/demo/seed';
 import { createUseCases } from '@hov-declare/core/useCases/index';
 import { v7 as newId } from 'uuid';
 import { SettingsError } from './config.js';
 import { hasher, newToken } from './secrets.js';
 import { openStore } from './store/index.js';
-import { withDeadline } from './toll/deadline.js';
-import { createTollProgram } from './toll/program.js';
+import { guardToll } from './toll/guard.js';
+import { loadTollModule } from './toll/program.js';
 
 const WRONG_MODE = {
   demo: 'This database holds demo logins, which are public. Serve it with DEMO=1, or use a new one.',
@@ -15,23 +15,36 @@ const WRONG_MODE = {
 
 // A database keeps the mode of its first start.
 async function requireMode(store, wanted) {
-  const mode = await store.settleSetting('mode', wanted);
-  if (mode === wanted) return;
-  await store.close();
-  throw new SettingsError(WRONG_MODE[mode]);
+  await store.transaction((tx) => tx.offerSetting('mode', wanted));
+  const mode = await store.readSetting('mode');
+  if (mode !== wanted) throw new SettingsError(WRONG_MODE[mode]);
 }
 
-/** Opens the database and joins core's use cases to it. */
-export async function openService(config, createToll = createTollProgram) {
-  const store = await openStore(config.database);
+async function joinToStore(config, store, createToll, serving) {
   await requireMode(store, config.demo ? 'demo' : 'real');
   const clock = config.demo ? createDemoClock(store) : { now: Date.now };
   // Ids are ordered by time, so rows sort by age and new ones land together in each index.
   const ports = { store, clock, hasher, newId, newToken };
   const { program, retentionDays } = config;
-  const toll = withDeadline(createToll(ports));
+  const toll = guardToll(await createToll(ports));
   if (config.demo) await clock.restore();
   const useCases = createUseCases({ ...ports, toll, program, retentionDays });
   if (config.demo) await seedDemo(useCases, ports);
-  return { store, useCases };
+  if (config.demo && serving) await startSampleDeclaration(ports);
+  return { store, useCases, toll, close: () => useCases.finishRecordingUses().then(store.close) };
+}
+
+/**
+ * Opens the database and joins core's use cases to it. `createToll` takes the place of the
+ * configured toll program. Unless it is `serving`, the demo starts no declaration.
+ */
+export async function openService(config, createToll, { serving = true } = {}) {
+  const create = createToll ?? (await loadTollModule(config.tollModule));
+  const store = await openStore(config.database);
+  try {
+    return await joinToStore(config, store, create, serving);
+  } catch (error) {
+    await store.close();
+    throw error;
+  }
 }

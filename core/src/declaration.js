@@ -25,6 +25,10 @@ export const liveUntil = (declaration) => (neverStarts(declaration) ? 0 : declar
 /** Live means scheduled, pending or active. */
 export const isLive = (declaration, now) => now < liveUntil(declaration);
 
+/** Scheduled or pending, so that a cancel would remove it outright. */
+export const awaitsStart = (declaration, now) =>
+  isLive(declaration, now) && now < declaration.startAt;
+
 /** The live declaration, if any, that names this vehicle. */
 export const liveForVehicle = (declarations, vehicleId, now) =>
   declarations.find(
@@ -74,10 +78,12 @@ export function startRefusal(startAt, now, corridor) {
 }
 
 /** A new declaration. It keeps its own copy of each vehicle, as the commuter's proof. */
-export function newDeclaration({ id, userId, vehicles, occupants, durationMinutes, startAt }, now) {
+export function newDeclaration(plan, now) {
+  const { id, reference, userId, vehicles, occupants, durationMinutes, startAt } = plan;
   const start = startAt ?? earliestStart(now);
   return {
     id,
+    reference,
     userId,
     vehicles: vehicles.map(({ id, plate, plateState, transponderNumber }) => ({
       id,

@@ -1,5 +1,6 @@
 // One schema per field, shared by the forms and the server. Each cleans what people type.
 import * as z from 'zod/mini';
+import { isEmail, plainEmail } from './email.js';
 import {
   MAX_EXTENSION_MINUTES,
   MAX_OCCUPANTS,
@@ -12,14 +13,20 @@ import {
 const MAX_TYPED_LENGTH = 300;
 // Spaces, dots, dashes, and the invisible marks that come along when a number is pasted.
 const SEPARATORS = /[\s.\-\u00ad\u00b7\u200b-\u200f\u2010-\u2015\u202a-\u202e\u2060-\u2069\u2212]/g;
+// Punctuation, signs and pictures, as on a vanity plate. Letters of other alphabets are not here.
+const SYMBOLS = /[!-/:-@[-`{-~\u00a1-\u00bf\u00d7\u00f7\u2000-\u2bff\u{1f000}-\u{1faff}]|\ufe0f/gu;
+const LOOSE_EMAIL = /^[^\s@,]+@[^\s@.,]+(\.[^\s@.,]+)+$/;
 // Control characters, and halves of a surrogate pair: neither survives a database.
 // eslint-disable-next-line no-control-regex
 const UNSTORABLE = /[\u0000-\u001f\u007f\ud800-\udfff]/u;
 
 const rule = (holds, error) => z.refine(holds, { error, abort: true });
-const matches = (pattern, error) => rule((value) => pattern.test(value), error);
+/** A check that a text fits `pattern`. */
+export const matches = (pattern, error) => rule((value) => pattern.test(value), error);
 const lengthOf = (value) => [...value].length;
-const squeeze = (value) => value.normalize('NFKC').replace(SEPARATORS, '');
+/** A number as typed, without what separates its digits. */
+export const squeeze = (value) => value.normalize('NFKC').replace(SEPARATORS, '');
+const withoutSymbols = (value) => squeeze(value.replace(SYMBOLS, '')).replace(SYMBOLS, '');
 const tidy = (value) => value.trim().replace(/\s+/g, ' ');
 const asLogin = (value) => value.trim().toLowerCase();
 const asTyped = (value) => value;
@@ -35,32 +42,41 @@ const text = (label, clean) =>
       z.maxLength(MAX_TYPED_LENGTH, { error: `${label} is too long`, abort: true }),
       z.overwrite(clean),
     );
-const required = (label, clean) =>
+/** A text that is not empty once `clean` has run. */
+export const required = (label, clean) =>
   text(label, clean).check(rule((value) => value !== '', `${label} is required`));
-const storable = (label, most) => [
+const storable = (label, maxLength) => [
   rule((value) => !UNSTORABLE.test(value), `${label} has a character that cannot be saved`),
-  rule((value) => lengthOf(value) <= most, `${label} must be ${most} characters or fewer`),
+  rule(
+    (value) => lengthOf(value) <= maxLength,
+    `${label} must be ${maxLength} characters or fewer`,
+  ),
 ];
 
 // ── People ──
 
 export const name = required('Name', tidy).check(...storable('Name', 100));
 
-export const email = required('Email', asLogin).check(
+const EMAIL_MESSAGE = 'Email must look like name@example.com';
+
+export const email = required('Email', plainEmail).check(
   ...storable('Email', 254),
-  matches(/^[^\s@,]+@[^\s@.,]+(\.[^\s@.,]+)+$/, 'Email must look like name@example.com'),
+  rule(isEmail, EMAIL_MESSAGE),
 );
 
-function withCountryCode(value) {
-  const number = squeeze(value).replace(/[()]/g, '');
-  return number.replace(/^1?(\d{10})$/, '+1$1');
-}
+/** An email at sign-in. It is kept as typed, since an account may be stored under that spelling. */
+export const knownEmail = required('Email', asLogin).check(
+  ...storable('Email', 254),
+  rule((value) => isEmail(plainEmail(value)) || LOOSE_EMAIL.test(value), EMAIL_MESSAGE),
+);
 
-export const phone = required('Mobile number', withCountryCode).check(
-  matches(
-    /^\+(1[2-9]\d{9}|[2-9]\d{7,14})$/,
-    'Mobile number must have 10 digits, or start with + and a country code',
+/** An email that may be left out, null or blank, all of which give ''. */
+export const optionalEmail = z.pipe(
+  z.pipe(
+    z.nullish(text('Email', tidy)),
+    z.transform((value) => value || undefined),
   ),
+  z._default(email, ''),
 );
 
 /** A password being checked: any that could have been set. */
@@ -88,7 +104,7 @@ export const transponderNumber = required('Transponder number', squeeze).check(
   matches(/^\d{8,16}$/, 'Transponder number must have 8 to 16 digits'),
 );
 
-export const plate = required('Plate', squeeze).check(
+export const plate = required('Plate', withoutSymbols).check(
   matches(/^[A-Za-z\d]+$/, 'Plate must be letters and digits only'),
   matches(/^.{1,8}$/, 'Plate must be 8 characters or fewer'),
   upperCase,
@@ -113,10 +129,10 @@ export const occupants = z
     z.maximum(MAX_OCCUPANTS, `Occupants must be ${MAX_OCCUPANTS} or fewer`),
   );
 
-const steppedMinutes = (least, most, error) =>
+const steppedMinutes = (min, max, error) =>
   z
     .int({ error })
-    .check(z.minimum(least, error), z.maximum(most, error), z.multipleOf(STEP_MINUTES, error));
+    .check(z.minimum(min, error), z.maximum(max, error), z.multipleOf(STEP_MINUTES, error));
 
 export const durationMinutes = steppedMinutes(
   MIN_TRIP_MINUTES,
@@ -141,11 +157,11 @@ export const month = z
   .string({ error: 'Month must look like 2027-01' })
   .check(z.regex(/^2\d{3}-(0[1-9]|1[0-2])$/, 'Month must look like 2027-01'));
 
-// ── References ──
+// ── Ids and keys ──
 
 export const ID_PATTERN = /^[\w-]{1,64}$/;
 
-export const reference = (label) =>
+export const id = (label) =>
   required(label, asTyped).check(
     matches(ID_PATTERN, `${label} must be 1 to 64 letters, digits or dashes`),
   );

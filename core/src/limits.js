@@ -17,5 +17,6 @@ export const MAX_OCCUPANTS = 15;
 
 // ── Accounts ──
 export const MAX_VEHICLES = 5;
+export const MAX_SESSIONS = 20;
 export const SESSION_LIFETIME = 90 * DAY;
 export const IDEMPOTENCY_KEY_LIFETIME = 31 * DAY;

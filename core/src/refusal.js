@@ -12,6 +12,7 @@ const STATUS_BY_CODE = {
   unavailable: 503,
 };
 const CONFLICT = 409;
+const MAX_QUOTED_LENGTH = 40;
 
 /** A "no" whose message is fit to show. `details` (such as `field`) go into the reply. */
 export class Refusal extends Error {
@@ -33,10 +34,18 @@ export const notFound = (what) => new Refusal('not_found', `${what} not found.`)
 /** The refusal that returns the app to its sign-in screen. */
 export const signedOut = () => new Refusal('signed_out', 'Your sign-in has ended. Sign in again.');
 
+function unknownField({ path, keys: [key] }) {
+  const field = [...path, key.slice(0, MAX_QUOTED_LENGTH)].join('.');
+  return new Refusal('invalid', `Unknown field "${field}". Check its spelling.`, { field });
+}
+
 /** Cleans `input` with a schema, or refuses it by its first fault. */
 export function parseInput(schema, input) {
   const { data, error } = schema.safeParse(input ?? {});
   if (!error) return data;
+  // A misspelt field also makes the real one look missing, so it is named first.
+  const unknown = error.issues.find(({ code }) => code === 'unrecognized_keys');
+  if (unknown) throw unknownField(unknown);
   const [{ path, message }] = error.issues;
   throw new Refusal('invalid', message, path.length > 0 ? { field: path.join('.') } : {});
 }

@@ -3,20 +3,32 @@ import * as z from 'zod/mini';
 import * as field from './fields.js';
 import { MAX_VEHICLES } from './limits.js';
 import { cursor } from './paging.js';
+import { phone } from './phone.js';
 
 const MAX_ACCOUNT_TRANSPONDERS = 100;
 
+// Strict, because a misspelt field that was ignored would do something else than was asked.
 const record = (shape, label = 'The request') =>
-  z.object(shape, { error: `${label} must be a JSON object` });
-// An unused filter often arrives as `?month=`.
-const filter = (schema) =>
+  z.strictObject(shape, { error: `${label} must be a JSON object` });
+const once = z.string({ error: 'Give each query parameter once' });
+const parameter = (schema) => z.optional(z.pipe(once, schema));
+// An unused filter often arrives as `?month=`. Only where that cannot mislead is it let through.
+const blankable = (schema) =>
   z.pipe(
-    z.optional(z.string({ error: 'Give each query parameter once' })),
+    z.optional(once),
     z.pipe(
       z.transform((value) => value || undefined),
       z.optional(schema),
     ),
   );
+const option = (name) => z.optional(field.flag(name));
+
+// A malformed id is one more record that does not exist, so the use cases judge it.
+export const byId = z.object({ id: z.string() });
+
+export const byKey = z.object({ key: field.idempotencyKey });
+
+export const writeHeaders = z.object({ 'idempotency-key': z.optional(field.idempotencyKey) });
 
 // ── Accounts ──
 
@@ -24,26 +36,28 @@ export const registration = record({
   name: field.name,
   email: field.email,
   password: field.chosenPassword('Password'),
-  phone: field.phone,
+  phone,
   acceptTerms: z.literal(true, { error: field.TERMS_MESSAGE }),
 });
 
 export const passwordLogin = record({
-  email: field.email,
+  email: field.knownEmail,
   password: field.knownPassword('Password'),
 });
 
 const webLogin = { username: field.username, password: field.knownPassword('Password') };
 
-export const tollLogin = record({
+export const tollLogin = record({ ...webLogin, acceptTerms: option('acceptTerms') });
+
+export const passwordReset = record({
   ...webLogin,
-  acceptTerms: z.optional(field.flag('acceptTerms')),
+  newPassword: field.chosenPassword('New password'),
 });
 
 export const accountChange = z.partial(
   record({
     name: field.name,
-    phone: field.phone,
+    phone,
     biometricEnabled: field.flag('biometricEnabled'),
     currentPassword: field.knownPassword('Current password'),
     newPassword: field.chosenPassword('New password'),
@@ -58,52 +72,75 @@ const pair = {
   plateState: field.plateState,
 };
 
-export const newVehicle = record({ ...pair, nickname: z.optional(field.nickname) });
+// A vehicle can be sent back as it was read. What only the server sets is then left as it is.
+const readOnly = z.optional(z.unknown()).register(z.globalRegistry, { readOnly: true });
 
-export const vehicleChange = z.partial(newVehicle);
+export const newVehicle = record({
+  ...pair,
+  nickname: z.optional(field.nickname),
+  takeOver: option('takeOver'),
+  id: readOnly,
+  userId: readOnly,
+  verification: readOnly,
+  rejectReason: readOnly,
+  createdAt: readOnly,
+  checked: readOnly,
+});
+
+export const vehicleChange = z.partial(
+  record({ ...newVehicle.shape, keepIfRejected: field.flag('keepIfRejected') }),
+);
 
 // ── Declarations ──
 
 const CHOOSE_VEHICLES = `Choose 1 to ${MAX_VEHICLES} vehicles`;
 
-export const trip = record({
+export const newDeclaration = record({
   vehicleIds: z
-    .array(field.reference('Vehicle'), { error: CHOOSE_VEHICLES })
+    .array(field.id('Vehicle'), { error: CHOOSE_VEHICLES })
     .check(z.minLength(1, CHOOSE_VEHICLES), z.maxLength(MAX_VEHICLES, CHOOSE_VEHICLES)),
   occupants: field.occupants,
   durationMinutes: field.durationMinutes,
   startAt: z.nullish(field.instant('Start')),
+  replaces: z.nullish(field.id('replaces')),
 });
 
-export const tripChange = z.discriminatedUnion(
+export const declarationChange = z.discriminatedUnion(
   'action',
   [
-    record({ action: z.literal('extend'), minutes: field.extensionMinutes }),
+    record({
+      action: z.literal('extend'),
+      minutes: field.extensionMinutes,
+      fromEndAt: z.nullish(field.instant('fromEndAt')),
+    }),
     record({ action: z.literal('cancel') }),
   ],
   { error: 'Action must be "extend" or "cancel"' },
 );
 
-export const writeHeaders = z.object({ 'idempotency-key': z.optional(field.idempotencyKey) });
-
 export const historyQuery = record({
-  vehicleId: filter(field.reference('Vehicle')),
-  month: filter(field.month),
-  cursor: filter(cursor),
+  vehicleId: blankable(field.id('Vehicle')),
+  plate: blankable(field.plate),
+  plateState: blankable(field.plateState),
+  month: blankable(field.month),
+  cursor: blankable(cursor),
 });
-
-// A malformed id is one more record that does not exist, so the use cases judge it.
-export const byId = record({ id: z.string() });
 
 // ── Back office ──
 
-export const byAccountNumber = record({ accountNumber: field.reference('Account number') });
+const accountNumber = field.id('Account number');
+
+export const byAccountNumber = z.object({ accountNumber });
+
+export const byTransponderNumber = z.object({ number: field.transponderNumber });
+
+export const byReference = z.object({ reference: z.string() });
 
 export const tollAccount = record({
   active: field.flag('active'),
   goodStanding: field.flag('goodStanding'),
   name: field.name,
-  email: field.email,
+  email: field.optionalEmail,
   webLogin: z.nullish(record(webLogin, 'webLogin')),
   transponders: z
     .array(record(pair, 'A transponder'), { error: 'transponders must be a list' })
@@ -121,14 +158,33 @@ export const tollAccount = record({
 
 export const coverageQuery = record({
   transponderNumber: field.transponderNumber,
-  at: filter(field.instant('at')),
+  at: parameter(field.instant('at')),
 });
 
-export const windowQuery = record({
-  from: field.instant('from'),
-  to: field.instant('to'),
-  cursor: filter(cursor),
-}).check(z.refine(({ from, to }) => from <= to, { error: 'to is before from', path: ['to'] }));
+const needsWithoutFilter = (name) =>
+  z.refine(
+    (query) =>
+      (query.transponderNumber ?? query.plate ?? query.accountNumber ?? query[name]) !== undefined,
+    {
+      error: `${name} is required without transponderNumber, plate or accountNumber`,
+      path: [name],
+    },
+  );
+
+export const declarationSearch = record({
+  from: parameter(field.instant('from')),
+  to: parameter(field.instant('to')),
+  transponderNumber: parameter(field.transponderNumber),
+  plate: parameter(field.plate),
+  plateState: parameter(field.plateState),
+  accountNumber: parameter(accountNumber),
+  includeCancelled: parameter(z.stringbool({ error: 'includeCancelled must be true or false' })),
+  cursor: blankable(cursor),
+}).check(
+  needsWithoutFilter('from'),
+  needsWithoutFilter('to'),
+  z.refine(({ from, to }) => !(to < from), { error: 'to is before from', path: ['to'] }),
+);
 
 // ── Demo ──
 
@@ -136,5 +192,5 @@ export const clockSetting = record({
   now: field
     .instant('now')
     .check(z.refine((now) => now > 0 && now < Date.UTC(3000), 'now must be from 1970 to 2999')),
-  frozen: z.optional(field.flag('frozen')),
+  frozen: option('frozen'),
 });

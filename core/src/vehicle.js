@@ -1,18 +1,22 @@
 import { MAX_VEHICLES } from './limits.js';
-import { Refusal } from './refusal.js';
+import { notFound, Refusal } from './refusal.js';
 
 /** What a rejected vehicle says. An unknown transponder and a wrong plate read alike. */
 export const REJECT_REASONS = {
-  mismatch: 'Transponder and plate do not match a toll account.',
+  mismatch: 'Transponder, plate and state do not match a toll account.',
   closed: 'Toll account is closed.',
   suspended: 'Toll account is suspended.',
   held: 'Transponder is linked to another HOV Declare account.',
+  takenOver:
+    "The toll account's owner has moved this transponder to their own HOV Declare account.",
+  freed: 'The toll program has unlinked this transponder from your account.',
 };
 
 /** The refusal for a sixth vehicle. */
 export const VEHICLE_LIMIT_MESSAGE = `Maximum ${MAX_VEHICLES} vehicles`;
 
-const samePlate = (a, b) => a.plate === b.plate && a.plateState === b.plateState;
+/** Whether two records name the same plate in the same state. */
+export const samePlate = (a, b) => a.plate === b.plate && a.plateState === b.plateState;
 
 /** Whether two records name the same transponder, plate and state. */
 export const samePair = (a, b) => a.transponderNumber === b.transponderNumber && samePlate(a, b);
@@ -23,6 +27,13 @@ export const isVerified = (vehicle) => vehicle.verification === 'verified';
 /** Why a vehicle that is not verified cannot be used, as a sentence. */
 export const unverifiedReason = ({ rejectReason }) =>
   rejectReason ?? 'The toll program has not confirmed it yet.';
+
+/** The one of a user's vehicles that has this id. */
+export function ownVehicle(vehicles, id) {
+  const vehicle = vehicles.find((candidate) => candidate.id === id);
+  if (!vehicle) throw notFound('Vehicle');
+  return vehicle;
+}
 
 /** Refuses a sixth vehicle, and a transponder or plate that the user's other vehicles have. */
 export function requireRoomFor(pair, otherVehicles) {

@@ -29,11 +29,22 @@ export const userToWire = (user) => ({
 });
 
 /** A vehicle as the API shows it. */
-export const vehicleToWire = (vehicle) => ({ ...vehicle, createdAt: toIso(vehicle.createdAt) });
+export const vehicleToWire = (vehicle) => ({
+  id: vehicle.id,
+  userId: vehicle.userId,
+  transponderNumber: vehicle.transponderNumber,
+  plate: vehicle.plate,
+  plateState: vehicle.plateState,
+  nickname: vehicle.nickname,
+  verification: vehicle.verification,
+  rejectReason: vehicle.rejectReason,
+  createdAt: toIso(vehicle.createdAt),
+});
 
 /** A declaration as the API shows it, with its status at `now`. */
 export const declarationToWire = (declaration, now) => ({
   id: declaration.id,
+  reference: declaration.reference,
   userId: declaration.userId,
   vehicleIds: declaration.vehicles.map(({ id }) => id),
   vehicles: declaration.vehicles,
@@ -52,6 +63,7 @@ export const pageToWire = ({ declarations, nextCursor }, now) => ({
 /** A declaration as the app keeps it: without its status, which is stale as soon as it is sent. */
 export const declarationFromWire = (wire) => ({
   id: wire.id,
+  reference: wire.reference,
   vehicles: wire.vehicles,
   occupants: wire.occupants,
   source: wire.source,

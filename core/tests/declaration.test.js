@@ -13,7 +13,7 @@ import { at, corridor, declared } from './support.js';
 
 const morning = declared(at('08:00'));
 
-test('ruling 1: status follows from the timestamps', () => {
+test('status follows from the timestamps', () => {
   const scheduled = declared(at('07:00'), { startAt: at('08:15') });
   const expected = {
     '07:59:59': 'scheduled',
@@ -28,18 +28,18 @@ test('ruling 1: status follows from the timestamps', () => {
   }
 });
 
-test('ruling 2: cancelled is final', () => {
+test('cancelled is final', () => {
   const cancelled = cancel(declared(at('08:00'), { startAt: at('11:00') }), at('09:00'));
   assert.equal(statusAt(cancelled, at('11:30')), 'cancelled');
   assert.equal(statusAt(cancelled, at('14:00')), 'cancelled');
 });
 
-test('ruling 3: a cancel before the start cancels outright', () => {
+test('a cancel before the start cancels outright', () => {
   assert.equal(statusAt(cancel(morning, at('08:05')), at('08:16')), 'cancelled');
   assert.equal(statusAt(cancel(morning, at('08:15') - 1), at('08:16')), 'cancelled');
 });
 
-test('ruling 4: a cancel while active leaves 15 minutes at most', () => {
+test('a cancel while active leaves 15 minutes at most', () => {
   const cancelled = cancel(morning, at('09:00'));
   assert.deepEqual([cancelled.cancelledAt, cancelled.endAt], [at('09:00'), at('09:15')]);
   assert.equal(statusAt(cancelled, at('09:14:59')), 'active');
@@ -50,7 +50,7 @@ test('ruling 4: a cancel while active leaves 15 minutes at most', () => {
   assert.throws(() => cancel(morning, at('10:15')), { code: 'ended' });
 });
 
-test('ruling 5: extending closes exactly 15 minutes before the end', () => {
+test('extending closes exactly 15 minutes before the end', () => {
   assert.deepEqual(extend(morning, 60, at('10:00:00')).extensions, [
     { at: at('10:00'), oldEndAt: at('10:15'), newEndAt: at('11:15') },
   ]);
@@ -58,26 +58,26 @@ test('ruling 5: extending closes exactly 15 minutes before the end', () => {
   assert.throws(() => extend(morning, 60, at('10:15')), { code: 'ended' });
 });
 
-test('ruling 5: only a pending or active declaration that is not cancelled extends', () => {
+test('only a pending or active declaration that is not cancelled extends', () => {
   assert.equal(extend(morning, 15, at('08:01')).endAt, at('10:30'));
   const scheduled = declared(at('08:00'), { startAt: at('11:00') });
   assert.throws(() => extend(scheduled, 15, at('09:00')), { code: 'not_started' });
   assert.throws(() => extend(cancel(morning, at('09:00')), 15, at('09:00')), { code: 'cancelled' });
 });
 
-test('ruling 5: a declaration lasts 12 hours in all', () => {
+test('a declaration lasts 12 hours in all', () => {
   const long = declared(at('08:00'), { durationMinutes: 690 });
   assert.deepEqual([extensionRoom(morning), extensionRoom(long)], [240, 30]);
   assert.throws(() => extend(long, 45, at('09:00')), { code: 'too_long' });
   assert.equal(extend(long, 30, at('09:00')).endAt, at('20:15'));
 });
 
-test('ruling 6: Declare now starts 15 minutes after it is made', () => {
+test('Declare now starts 15 minutes after it is made', () => {
   assert.deepEqual([morning.startAt, morning.endAt], [at('08:15'), at('10:15')]);
   assert.equal(morning.source, 'now');
 });
 
-test('ruling 7: a short start is refused with the earliest one', () => {
+test('a short start is refused with the earliest one', () => {
   assert.deepEqual(startRefusal(at('09:10'), at('09:00:20'), corridor).body, {
     code: 'too_early',
     message: 'Too soon to start: earliest 9:15 AM EST.',
@@ -88,7 +88,7 @@ test('ruling 7: a short start is refused with the earliest one', () => {
   assert.equal(startRefusal(at('09:15'), at('09:00'), corridor), null);
 });
 
-test('ruling 9: a start is at most 30 days ahead', () => {
+test('a start is at most 30 days ahead', () => {
   const now = at('09:00');
   assert.equal(startRefusal(now + 30 * DAY, now, corridor), null);
   assert.equal(startRefusal(now + 31 * DAY, now, corridor).code, 'too_far_ahead');

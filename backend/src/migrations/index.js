@@ -1,12 +1,16 @@
 import { Migrator } from 'kysely';
 import * as firstFormat from './001-first-format.js';
+import * as secondFormat from './002-second-format.js';
 
 // A released migration is never edited. A change of format is a new entry.
-const MIGRATIONS = { '001-first-format': firstFormat };
+const migrationsFor = (kind) => ({
+  '001-first-format': firstFormat,
+  '002-second-format': { up: (db) => secondFormat.up(db, kind) },
+});
 
-/** Brings a database to the current format. */
-export async function migrate(db) {
-  const provider = { getMigrations: async () => MIGRATIONS };
+/** Brings a database of this `kind`, 'postgres' or 'sqlite', to the current format. */
+export async function migrate(db, kind) {
+  const provider = { getMigrations: async () => migrationsFor(kind) };
   const { error } = await new Migrator({ db, provider }).migrateToLatest();
   if (error) throw error;
 }

@@ -1,40 +1,36 @@
-import rateLimit from '@fastify/rate-limit';
-import { bearerToken, DEMO_ENDPOINTS, ENDPOINTS, successStatus } from '@hov-declare/core/endpoints';
-import { parseInput, Refusal } from '@hov-declare/core/refusal';
-import { sameSecret } from '../secrets.js';
+import { DEMO_ENDPOINTS, ENDPOINTS, successStatus } from '@hov-declare/core/endpoints';
+import { parseInput } from '@hov-declare/core/refusal';
+import { networkOf } from './addresses.js';
+import { createGuards } from './guards.js';
 import { FAILURE, NO_CONTENT, REPLIES } from './replies.js';
 
 const SECURITY = { user: [{ session: [] }], backOffice: [{ backOfficeKey: [] }] };
 
-const healthEndpoint = (store) => ({
+// Commuters are served while the toll program fails, so that is reported and is still a 200.
+const healthEndpoint = ({ store, toll }) => ({
+  name: 'readHealth',
   route: 'GET /health',
-  summary: '200 when the database answers',
+  summary: "200 when the database answers, with the toll program's state",
   access: 'probe',
   reply: 'health',
-  run: () => store.ping().then(() => ({ status: 'ok' })),
+  run: () => store.ping().then(() => ({ status: 'ok', toll: toll.state() })),
 });
 
-// Callers are checked before their body is read.
-function guardsFor(api, { useCases, config }) {
-  const tokenOf = (request) => bearerToken(request.headers.authorization);
-  return {
-    async user(request) {
-      request.caller = await useCases.authenticate(tokenOf(request));
-    },
-    async backOffice(request) {
-      if (!config.backOfficeKey || !sameSecret(tokenOf(request) ?? '', config.backOfficeKey)) {
-        throw new Refusal('wrong_credentials', 'The back-office key is missing or wrong.');
-      }
-    },
-    public: api.rateLimit(),
-    probe: [],
-    demo: [],
-  };
-}
+const callOf = (request) => ({
+  caller: request.caller,
+  headers: request.headers,
+  params: request.params,
+  query: request.query,
+  body: request.body,
+  get ip() {
+    return networkOf(request.ip);
+  },
+});
 
-function schemaOf({ summary, access = 'user', input = {}, reply, ...endpoint }) {
+function schemaOf({ name, summary, access = 'user', input = {}, reply, ...endpoint }) {
   const { query, ...parts } = input;
   return {
+    operationId: name,
     summary,
     security: SECURITY[access] ?? [],
     ...parts,
@@ -47,13 +43,8 @@ function schemaOf({ summary, access = 'user', input = {}, reply, ...endpoint }) 
 }
 
 /** Serves core's endpoint table. An endpoint needs a signed-in user unless it says otherwise. */
-export async function apiRoutes(api, { useCases, store, config }) {
-  await api.register(rateLimit, {
-    global: false,
-    max: config.rateLimitPerMinute,
-    timeWindow: '1 minute',
-    errorResponseBuilder: () => new Refusal('throttled', 'Too many requests. Wait a minute.'),
-  });
+export async function apiRoutes(api, { service, config }) {
+  const { useCases } = service;
   api.decorateRequest('caller', null);
   api.setValidatorCompiler(({ schema }) => (data) => {
     try {
@@ -63,10 +54,10 @@ export async function apiRoutes(api, { useCases, store, config }) {
     }
   });
 
-  const guards = guardsFor(api, { useCases, config });
+  const guards = await createGuards(api, useCases, config);
   for (const endpoint of [
     ...ENDPOINTS,
-    healthEndpoint(store),
+    healthEndpoint(service),
     ...(config.demo ? DEMO_ENDPOINTS : []),
   ]) {
     const [method, url] = endpoint.route.split(' ');
@@ -75,9 +66,9 @@ export async function apiRoutes(api, { useCases, store, config }) {
       method,
       url,
       schema: schemaOf(endpoint),
-      onRequest: guards[endpoint.access ?? 'user'],
+      onRequest: guards[endpoint.access ?? 'user'](endpoint),
       async handler(request, reply) {
-        const result = await endpoint.run(useCases, request);
+        const result = await endpoint.run(useCases, callOf(request));
         // A stored reply would be a stale status.
         return reply.code(status).header('cache-control', 'no-store').send(result);
       },

@@ -1,3 +1,4 @@
+import { STATUS_CODES } from 'node:http';
 import { Refusal } from '@hov-declare/core/refusal';
 import { StoreUnavailable } from '../store/unavailable.js';
 
@@ -5,11 +6,13 @@ export const BODY_LIMIT = 32 * 1024;
 
 // Fastify's own messages can quote the request, so each fault gets fixed words.
 const REQUEST_FAULTS = {
+  408: { code: 'too_slow', message: 'The request took too long to arrive.' },
   413: { code: 'too_large', message: `The request is over ${BODY_LIMIT / 1024} KB.` },
   414: { code: 'too_large', message: 'The address is too long.' },
   415: { code: 'not_json', message: 'Send the request as application/json.' },
   431: { code: 'too_large', message: 'The address or headers are too long.' },
 };
+const STATUS_BY_NODE_ERROR = { HPE_HEADER_OVERFLOW: 431, ERR_HTTP_REQUEST_TIMEOUT: 408 };
 const UNREADABLE = { code: 'invalid', message: 'The request is not well-formed JSON over HTTP.' };
 
 function describe(error) {
@@ -31,10 +34,10 @@ export function sendError(error, request, reply) {
 
 /** The same, as raw HTTP, for a request that Node could not parse. */
 export function rawError(error, serverTime) {
-  const status = error.code === 'HPE_HEADER_OVERFLOW' ? 431 : 400;
+  const status = STATUS_BY_NODE_ERROR[error.code] ?? 400;
   const body = JSON.stringify(REQUEST_FAULTS[status] ?? UNREADABLE);
   const headers = [
-    `HTTP/1.1 ${status} Bad Request`,
+    `HTTP/1.1 ${status} ${STATUS_CODES[status]}`,
     'Connection: close',
     'Content-Type: application/json',
     `Content-Length: ${body.length}`,

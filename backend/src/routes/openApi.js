@@ -9,6 +9,7 @@ export async function addOpenApi(app) {
     openapi: {
       openapi: '3.1.0',
       info: { title: 'HOV Declare API', version: '1' },
+      servers: [{ url: '/', description: 'The server that this document came from' }],
       components: {
         securitySchemes: {
           session: bearer('The token from registering or signing in'),

@@ -25,11 +25,13 @@ const vehicle = named('Vehicle', {
   nickname: z.nullable(text),
   verification: z.enum(['pending', 'verified', 'rejected']),
   rejectReason: z.nullable(text),
+  checked: z.optional(z.boolean()),
   createdAt: instant,
 });
 
 const declaration = named('Declaration', {
   id: text,
+  reference: text,
   userId: z.nullable(text),
   vehicleIds: z.array(text),
   vehicles: z.array(z.object({ id: text, ...pair })),
@@ -48,7 +50,7 @@ export const REPLIES = {
   vehicle,
   declaration,
   time: z.object({ serverTime: instant }),
-  health: z.object({ status: z.literal('ok') }),
+  health: z.object({ status: z.literal('ok'), toll: z.enum(['ok', 'failing']) }),
   program: z.object({
     name: text,
     timeZone: text,
@@ -67,7 +69,31 @@ export const REPLIES = {
   declarationPage: z.object({ declarations: z.array(declaration), nextCursor: z.nullable(text) }),
   historyFilters: z.object({
     vehicles: z.array(z.object({ id: text, plate: text, deleted: z.boolean() })),
+    plates: z.array(z.object({ plate: text, plateState: text, deleted: z.boolean() })),
     months: z.array(text),
+  }),
+  usualTrips: z.object({
+    usualTrips: z.array(
+      z.object({
+        vehicleId: text,
+        days: z.enum(['weekdays', 'weekends']),
+        minuteOfDay: z.number(),
+        durationMinutes: z.number(),
+        occupants: z.number(),
+      }),
+    ),
+    lastUsed: z.array(z.object({ vehicleId: text, at: instant })),
+  }),
+  settlement: z.object({ applied: z.boolean() }),
+  writtenRecord: z.partial(z.object({ declaration, vehicle, user })),
+  tollAccount: z.object({
+    accountNumber: text,
+    active: z.boolean(),
+    goodStanding: z.boolean(),
+    name: text,
+    email: z.nullable(text),
+    webLogin: z.nullable(z.object({ username: text })),
+    transponders: z.array(z.object({ ...pair, linked: z.boolean() })),
   }),
   loadedAccount: z.object({ accountNumber: text }),
   coverage: z.object({ hov: z.boolean(), declarationId: z.nullable(text) }),
@@ -81,6 +107,10 @@ export const FAILURE = named('Error', {
   field: z.optional(text),
   earliestStartAt: z.optional(instant),
   declarationId: z.optional(text),
+  endAt: z.optional(instant),
+  canTakeOver: z.optional(z.boolean()),
+  checked: z.optional(z.boolean()),
+  existingEmail: z.optional(text),
 });
 
 /** Turns a reply into JSON through its schema, which drops unlisted fields and refuses bad ones. */

@@ -1,13 +1,8 @@
-import { OutgoingMessage } from 'node:http';
-import helmet from 'helmet';
+import helmet from '@fastify/helmet';
 
-// TLS ends at the proxy in front, and the demo has none, so requests are not upgraded here.
-const protect = helmet({
-  contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
-});
-
-const sample = new OutgoingMessage();
-protect({}, sample, () => {});
-
-/** Helmet's headers. They are the same on every reply, so they are worked out once. */
-export const SECURITY_HEADERS = { ...sample.getHeaders() };
+/** Adds helmet's headers to every reply of a Fastify `app`. */
+export const addSecurityHeaders = (app) =>
+  app.register(helmet, {
+    // TLS ends at the proxy in front, and the demo has none, so requests are not upgraded here.
+    contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
+  });

@@ -1,71 +1,66 @@
-import { CamelCasePlugin, Kysely } from 'kysely';
-import { accountQueries } from './accounts.js';
+import { coverQueries } from './cover.js';
+import { declarationListQueries } from './declarationLists.js';
 import { declarationQueries } from './declarations.js';
-import { garageQueries } from './garage.js';
+import { failureQueries } from './failures.js';
+import { keyQueries } from './keys.js';
 import { openPostgres } from './postgres.js';
+import { createPreparedQueries } from './prepared.js';
+import { recheckQueries } from './rechecks.js';
+import { sessionQueries } from './sessions.js';
 import { openSqlite } from './sqlite.js';
 import { tollAccountQueries } from './tollAccounts.js';
 import { upkeepQueries } from './upkeep.js';
+import { userQueries } from './users.js';
+import { vehicleQueries } from './vehicles.js';
 
-// PostgreSQL's unique violation and deadlock. The loser of such a race runs again, sees the
-// winner's work, and is refused in the usual words. SQLite has one writer and no such races.
-const LOST_RACE = new Set(['23505', '40P01']);
-const RETRIES = 4;
-
-// Kysely writes the SQL. It is run on the database's own connections, because Kysely would send
-// a transaction's queries one round trip at a time.
-class Store {
-  constructor(database, connection) {
-    this.database = database;
-    this.db = database.db;
-    this.connection = connection;
-  }
-
-  /** The rows of a compiled query. */
-  async run({ sql, parameters }) {
-    if (this.connection) return this.connection.query(sql, parameters);
-    const connection = await this.database.connect();
-    try {
-      return await connection.query(sql, parameters);
-    } finally {
-      connection.release();
-    }
-  }
-
-  /** Runs `work` with a store whose queries commit together. Its first query must be a write. */
-  async transaction(work, retries = RETRIES) {
-    const connection = await this.database.connect();
-    try {
-      await connection.begin();
-      const result = await work(new Store(this.database, connection));
-      await connection.commit();
-      return result;
-    } catch (error) {
-      // The first error is the one that explains what went wrong.
-      await connection.rollback().catch(() => {});
-      if (retries === 0 || !LOST_RACE.has(error.code)) throw error;
-    } finally {
-      connection.release();
-    }
-    return this.transaction(work, retries - 1);
-  }
-
-  close() {
-    return this.database.close();
-  }
-}
-Object.assign(
-  Store.prototype,
-  accountQueries,
-  garageQueries,
+const QUERY_MODULES = [
+  userQueries,
+  sessionQueries,
+  failureQueries,
+  keyQueries,
+  vehicleQueries,
+  recheckQueries,
   declarationQueries,
+  declarationListQueries,
+  coverQueries,
   tollAccountQueries,
   upkeepQueries,
-);
+];
 
-/** Opens and migrates the database: PostgreSQL for `{ url, poolSize }`, SQLite for `{ file }`. */
+// A unique violation or a deadlock. The loser of such a race runs again, sees the winner's work,
+// and is refused in the usual words. A reference that was already taken is drawn again.
+const LOST_RACE = new Set(['23505', '40P01', 'SQLITE_CONSTRAINT_UNIQUE']);
+const RETRIES = 4;
+
+/**
+ * Opens and migrates the database: PostgreSQL for `{ url, poolSize }`, SQLite for `{ file }`.
+ * The store reads. To write, use the one that `transaction(work)` passes to `work`.
+ */
 export async function openStore(settings) {
-  const { dialect, connect, close } = await (settings.url ? openPostgres : openSqlite)(settings);
-  const db = new Kysely({ dialect, plugins: [new CamelCasePlugin()] });
-  return new Store({ db, compiled: new Map(), connect, close });
+  const hotQueries = createPreparedQueries();
+  const database = await (settings.url ? openPostgres : openSqlite)(settings, hotQueries.names);
+
+  function storeOver(db, transaction) {
+    const prepared = (name, values, build) => hotQueries.run(db, name, values, build);
+    const tools = { db, prepared, transaction, dialect: database.dialect };
+    return Object.assign({ transaction }, ...QUERY_MODULES.map((queries) => queries(tools)));
+  }
+
+  // A transaction that is opened inside another is part of it.
+  function within(trx) {
+    const tx = storeOver(trx, (work) => work(tx));
+    return tx;
+  }
+
+  async function transaction(work, retries = RETRIES) {
+    try {
+      return await database.transaction((trx) => work(within(trx)));
+    } catch (error) {
+      if (retries === 0 || !LOST_RACE.has(error.code)) throw error;
+      return transaction(work, retries - 1);
+    }
+  }
+
+  const { reader, eraseDeleted, close } = database;
+  return { ...storeOver(reader, transaction), eraseDeleted, close };
 }

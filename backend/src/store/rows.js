@@ -1,21 +1,34 @@
 // Column lists and row readers. Aliases keep a vehicle's columns apart from a declaration's.
+import { sql } from 'kysely';
 
-const camelCase = (name) => name.replace(/_(.)/g, (match, letter) => letter.toUpperCase());
+/** Many rows as one parameter: a JSON list, to be read back by `jsonRows`. */
+export const toJsonRows = (rows, columns) =>
+  JSON.stringify(
+    rows.map((row) =>
+      Object.keys(columns).map((name) =>
+        typeof row[name] === 'boolean' ? Number(row[name]) : row[name],
+      ),
+    ),
+  );
 
-/** For a statement's `{ name, parse? }` columns, a function from a row's values to an object. */
-export function rowReader(columns) {
-  const names = columns.map(({ name }) => camelCase(name));
-  // Copying a blank row is much faster than growing an object column by column.
-  const blank = Object.fromEntries(names.map((name) => [name, null]));
-  return (values) => {
-    const row = { ...blank };
-    for (let at = 0; at < names.length; at++) {
-      const { parse } = columns[at];
-      if (values[at] !== null) row[names[at]] = parse ? parse(values[at]) : values[at];
-    }
-    return row;
-  };
-}
+/** A query that selects the rows in `json`. `columns` maps each one's name to its SQL type. */
+export const jsonRows = ({ db, dialect }, json, columns) =>
+  db
+    .selectFrom(sql`${dialect.jsonElements}(${json})`.as('item'))
+    .select(
+      Object.entries(columns).map(([name, type], at) =>
+        sql`cast(item.value ->> ${sql.lit(at)} as ${sql.raw(type)})`.as(name),
+      ),
+    )
+    // Without a where, SQLite would read an upsert's "on conflict" as the "on" of a join.
+    .where(sql.lit(true));
+
+/** `jsonRows` for rows at hand. */
+export const rowsOf = (tools, rows, columns) => jsonRows(tools, toJsonRows(rows, columns), columns);
+
+/** For `where`: the row's values in these `columns` are those of one of `rows`. */
+export const isAmong = (tools, rows, columns) =>
+  sql`(${sql.join(Object.keys(columns).map((name) => sql.ref(name)))}) in ${rowsOf(tools, rows, columns)}`;
 
 export const VEHICLE_COLUMNS = [
   'vehicles.id as vehicleId',
@@ -27,6 +40,8 @@ export const VEHICLE_COLUMNS = [
   'vehicles.nickname',
   'vehicles.verification',
   'vehicles.rejectReason',
+  'vehicles.accountNumber',
+  'vehicles.released',
 ];
 
 export const toVehicle = (row) => ({
@@ -38,11 +53,14 @@ export const toVehicle = (row) => ({
   nickname: row.nickname,
   verification: row.verification,
   rejectReason: row.rejectReason,
+  accountNumber: row.accountNumber,
+  released: row.released === 1,
   createdAt: row.vehicleCreatedAt,
 });
 
 export const DECLARATION_COLUMNS = [
   'declarations.id',
+  'declarations.reference',
   'declarations.userId',
   'declarations.vehicles',
   'declarations.occupants',
@@ -56,6 +74,7 @@ export const DECLARATION_COLUMNS = [
 
 export const toDeclaration = (row) => ({
   id: row.id,
+  reference: row.reference,
   userId: row.userId,
   vehicles: JSON.parse(row.vehicles),
   occupants: row.occupants,

@@ -1,81 +1,121 @@
-import { mkdirSync } from 'node:fs';
-import path from 'node:path';
+// Reads and writes have a connection each, so a write that waits for its lock holds up no read.
 import { setTimeout as pause } from 'node:timers/promises';
+import { Mutex, withTimeout } from 'async-mutex';
 import Database from 'better-sqlite3';
-import { Kysely, SqliteDialect } from 'kysely';
-import { migrate } from '../migrations/index.js';
-import { rowReader } from './rows.js';
+import { CamelCasePlugin, CompiledQuery, Kysely, sql, SqliteDialect, SqliteDriver } from 'kysely';
+import { prepareSqliteFile } from './sqliteFile.js';
 import { StoreUnavailable } from './unavailable.js';
 
-const BUSY_TIMEOUT_MS = 3000;
+const WRITE_WAIT_MS = 3000;
+const RETRY_EVERY_MS = 5;
+// A reader waits only while another process recovers the log after a crash.
+const READ_WAIT_MS = 200;
 const OUTAGE_CODES = /^SQLITE_(BUSY|LOCKED|FULL|IOERR|CANTOPEN|READONLY)/;
 
-// Switching to WAL ignores the busy timeout, so instances that start together must take turns.
-async function switchToWriteAheadLog(database, triesLeft = 100) {
+const DIALECT = {
+  jsonElements: sql`json_each`,
+  isOneOf: (column, values) =>
+    sql`${sql.ref(column)} in (select value from json_each(${JSON.stringify(values)}))`,
+  // A transaction holds the one write lock from its start.
+  locking: (query) => query,
+};
+
+function reportingOutages(action) {
   try {
-    database.pragma('journal_mode = WAL');
+    return action();
   } catch (error) {
-    if (error.code !== 'SQLITE_BUSY' || triesLeft === 0) throw error;
-    await pause(50);
-    await switchToWriteAheadLog(database, triesLeft - 1);
+    throw OUTAGE_CODES.test(error.code) ? new StoreUnavailable(error) : error;
   }
 }
 
-function prepare(database, text) {
-  const statement = database.prepare(text);
-  if (statement.reader) {
-    const readRow = rowReader(statement.raw().columns());
-    return (values) => statement.all(values).map(readRow);
-  }
-  return (values) => {
-    statement.run(values);
-    return [];
+// Kysely's SqliteDatabase, which keeps the statements of hot queries.
+function databaseForKysely(database, statementNames) {
+  const kept = new Map();
+  return {
+    prepare(text) {
+      const statement = kept.get(text) ?? reportingOutages(() => database.prepare(text));
+      if (statementNames.has(text)) kept.set(text, statement);
+      return {
+        reader: statement.reader,
+        all: (values) => reportingOutages(() => statement.all(values)),
+        run: (values) => reportingOutages(() => statement.run(values)),
+      };
+    },
+    get inTransaction() {
+      return database.inTransaction;
+    },
+    close: () => database.close(),
   };
 }
 
-// There is one connection, which callers hold in turn. It keeps each statement that it prepares.
-function connectInTurn(database) {
-  const kept = new Map();
-  let lastTurn;
+class ImmediateDriver extends SqliteDriver {
+  async beginTransaction(connection) {
+    await connection.executeQuery(CompiledQuery.raw('begin immediate'));
+  }
+}
 
-  async function query(text, values = []) {
-    try {
-      if (!kept.has(text)) kept.set(text, prepare(database, text));
-      return kept.get(text)(values);
-    } catch (error) {
-      throw OUTAGE_CODES.test(error.code) ? new StoreUnavailable(error) : error;
+function kyselyOver(database, statementNames) {
+  const config = { database: databaseForKysely(database, statementNames) };
+  class ImmediateDialect extends SqliteDialect {
+    createDriver() {
+      return new ImmediateDriver(config);
     }
   }
-  const connection = {
-    query,
-    begin: () => query('begin'),
-    commit: () => query('commit'),
-    // After a full disk or an I/O error, SQLite may have rolled back by itself.
-    rollback: async () => database.inTransaction && query('rollback'),
-  };
-
-  return async () => {
-    const earlier = lastTurn;
-    let release;
-    lastTurn = new Promise((resolve) => (release = resolve));
-    await earlier;
-    return { ...connection, release };
-  };
+  return new Kysely({ dialect: new ImmediateDialect(config), plugins: [new CamelCasePlugin()] });
 }
 
-/** Opens and migrates a SQLite file, and resolves to its `{ dialect, connect, close }`. */
-export async function openSqlite({ file }) {
-  mkdirSync(path.dirname(file), { recursive: true, mode: 0o700 });
-  const database = new Database(file, { timeout: BUSY_TIMEOUT_MS });
-  await switchToWriteAheadLog(database);
-  database.pragma('synchronous = FULL');
-  database.pragma('foreign_keys = ON');
+// SQLite's own wait for a lock would block the whole process, so the writer has none, and retries.
+async function whenUnlocked(action, deadline) {
+  for (;;) {
+    try {
+      return await action();
+    } catch (error) {
+      if (!error.cause?.code?.startsWith('SQLITE_BUSY') || performance.now() > deadline)
+        throw error;
+      await pause(RETRY_EVERY_MS);
+    }
+  }
+}
 
-  // Kysely takes no migration lock on SQLite, and leaves a half-done migration in place.
-  const dialect = new SqliteDialect({ database });
-  database.exec('begin immediate');
-  await migrate(new Kysely({ dialect }));
-  database.exec('commit');
+/** Opens and migrates a SQLite file. Queries in `statementNames` are prepared once. */
+export async function openSqlite({ file }, statementNames) {
+  await prepareSqliteFile(file);
+  const writing = new Database(file, { timeout: 0 });
+  for (const pragma of ['synchronous = FULL', 'foreign_keys = ON', 'secure_delete = ON']) {
+    await whenUnlocked(
+      () => reportingOutages(() => writing.pragma(pragma)),
+      performance.now() + WRITE_WAIT_MS,
+    );
+  }
+  const reading = new Database(file, { timeout: READ_WAIT_MS, readonly: true });
+  const writer = kyselyOver(writing, statementNames);
+  const reader = kyselyOver(reading, statementNames);
 
-  return { dialect, connect: connectInTurn(database), close: async () => database.close() };
+  const turn = new Mutex();
+  const turnInTime = withTimeout(
+    turn,
+    WRITE_WAIT_MS,
+    new StoreUnavailable({ message: 'other writes are in the way' }),
+  );
+  function inTurn(action) {
+    const deadline = performance.now() + WRITE_WAIT_MS;
+    return turnInTime.runExclusive(() => whenUnlocked(action, deadline));
+  }
+
+  return {
+    dialect: DIALECT,
+    reader,
+    transaction: (work) => inTurn(() => writer.transaction().execute(work)),
+
+    // The log holds earlier copies of each page. While another process is using it, it cannot be
+    // emptied, which is then left to the next purge.
+    eraseDeleted: () => turn.runExclusive(() => void writing.pragma('wal_checkpoint(TRUNCATE)')),
+
+    // The last connection to close folds the log into the file, which only a writer can do.
+    close: () =>
+      turn.runExclusive(() => {
+        reading.close();
+        writing.close();
+      }),
+  };
 }

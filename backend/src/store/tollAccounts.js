@@ -1,54 +1,104 @@
-import { slotsFor, statement } from './statement.js';
+import { sql } from 'kysely';
+import { isAmong, rowsOf } from './rows.js';
 
-const DETAILS = ['active', 'goodStanding', 'name', 'email', 'username', 'passwordHash'];
-const LISTING = ['accountNumber', 'plate', 'plateState'];
-
-const listingByNumber = statement((db, $) =>
-  db
-    .selectFrom('tollTransponders as listed')
-    .innerJoin('tollAccounts as account', 'account.accountNumber', 'listed.accountNumber')
-    .selectAll('listed')
-    .select(['account.active', 'account.goodStanding'])
-    .where('transponderNumber', '=', $.number),
-);
-const accountByUsername = statement((db, $) =>
-  db.selectFrom('tollAccounts').selectAll().where('username', '=', $.username),
-);
-
-const upsert = (table, key, columns) =>
-  statement((db) =>
-    db
-      .insertInto(table)
-      .values(slotsFor(key, ...columns))
-      .onConflict((conflict) => conflict.column(key).doUpdateSet(slotsFor(...columns))),
-  );
-const saveAccount = upsert('tollAccounts', 'accountNumber', DETAILS);
-const saveListing = upsert('tollTransponders', 'transponderNumber', LISTING);
-const deleteListings = statement((db, $) =>
-  db
-    .deleteFrom('tollTransponders')
-    .where('accountNumber', '=', $.accountNumber)
-    .returning('transponderNumber'),
-);
-
-/** The toll accounts that the back office loads. */
-export const tollAccountQueries = {
-  async findTollTransponder(number) {
-    return (await listingByNumber(this, { number }))[0];
-  },
-  async findTollLogin(username) {
-    return (await accountByUsername(this, { username }))[0];
-  },
-  /** Resolves to the numbers that the account listed before, or null if its username is taken. */
-  async replaceTollAccount(account, transponders) {
-    const { accountNumber, username } = account;
-    const namesake = username !== null && (await this.findTollLogin(username));
-    if (namesake && namesake.accountNumber !== accountNumber) return null;
-    return this.transaction(async (tx) => {
-      await saveAccount(tx, account);
-      const before = await deleteListings(tx, account);
-      for (const pair of transponders) await saveListing(tx, { ...pair, accountNumber });
-      return before.map(({ transponderNumber }) => transponderNumber);
-    });
-  },
+const DETAILS = {
+  accountNumber: 'text',
+  active: 'integer',
+  goodStanding: 'integer',
+  name: 'text',
+  email: 'text',
 };
+const LISTING = {
+  transponderNumber: 'text',
+  accountNumber: 'text',
+  plate: 'text',
+  plateState: 'text',
+};
+const LISTING_KEY = { transponderNumber: 'text', accountNumber: 'text' };
+
+const withFlags = ([row]) =>
+  row && { ...row, active: row.active === 1, goodStanding: row.goodStanding === 1 };
+
+/** The toll accounts that the back office loads. A listing is one transponder on an account. */
+export function tollAccountQueries(tools) {
+  const { db, prepared, dialect } = tools;
+  const accounts = () =>
+    db.selectFrom('tollAccounts').select([...Object.keys(DETAILS), 'username', 'passwordHash']);
+
+  // The first column is the key. A row that is already as given is locked, but not written again.
+  async function upsert(table, rows, columns) {
+    const [key, ...rest] = Object.keys(columns);
+    const valuesIn = (source) => sql.join(rest.map((name) => sql.ref(`${source}.${name}`)));
+    await db
+      .insertInto(table)
+      .columns([key, ...rest])
+      .expression(rowsOf(tools, rows, columns))
+      .onConflict((conflict) =>
+        conflict
+          .column(key)
+          .doUpdateSet(Object.fromEntries(rest.map((name) => [name, sql.ref(`excluded.${name}`)])))
+          .where(sql`(${valuesIn(table)}) <> (${valuesIn('excluded')})`),
+      )
+      .execute();
+  }
+
+  return {
+    findTollAccount: (accountNumber) =>
+      accounts().where('accountNumber', '=', accountNumber).execute().then(withFlags),
+
+    findTollLogin: (username) =>
+      accounts().where('username', '=', username).execute().then(withFlags),
+
+    /** The account with this login, which cannot be loaded again until the transaction ends. */
+    lockTollLogin: (username) =>
+      dialect
+        .locking(accounts().where('username', '=', username))
+        .execute()
+        .then(withFlags),
+
+    async updateTollLogin(accountNumber, login) {
+      await db
+        .updateTable('tollAccounts')
+        .set(login)
+        .where('accountNumber', '=', accountNumber)
+        .execute();
+    },
+
+    /** Adds or updates accounts, leaving their logins alone. */
+    saveTollAccounts: (rows) => upsert('tollAccounts', rows, DETAILS),
+
+    /** A transponder's listing, with its account's standing. */
+    findTollTransponder: (number) =>
+      prepared('findTollTransponder', { number }, ($) =>
+        db
+          .selectFrom('tollTransponders as listed')
+          .innerJoin('tollAccounts as account', 'account.accountNumber', 'listed.accountNumber')
+          .select([
+            'transponderNumber',
+            'listed.accountNumber',
+            'plate',
+            'plateState',
+            'active',
+            'goodStanding',
+          ])
+          .where('transponderNumber', '=', $.number),
+      ).then(withFlags),
+
+    /** Those whose `column`, transponderNumber or accountNumber, has one of these values. */
+    findListings: (column, values) =>
+      db
+        .selectFrom('tollTransponders')
+        .select(Object.keys(LISTING))
+        .where(dialect.isOneOf(column, values))
+        .execute(),
+
+    saveListings: (rows) => upsert('tollTransponders', rows, LISTING),
+
+    async deleteListings(listings) {
+      await db
+        .deleteFrom('tollTransponders')
+        .where(isAmong(tools, listings, LISTING_KEY))
+        .execute();
+    },
+  };
+}

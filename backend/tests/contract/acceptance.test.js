@@ -6,9 +6,9 @@ import { at, newPair, ok, refused } from '../support/world.js';
 contract('acceptance over HTTP', (world) => {
   async function activeUntilQuarterPastTen(now) {
     const sam = await world.commuter();
-    const trip = ok(await sam.declare(sam.van));
+    const declaration = ok(await sam.declare(sam.van));
     await world.setClock(at(now));
-    return { sam, trip };
+    return { sam, declaration };
   }
 
   test('check 2: a sixth vehicle is blocked', async () => {
@@ -20,8 +20,11 @@ contract('acceptance over HTTP', (world) => {
   });
 
   test('check 3: declared at 08:00 for 2 h, pending, then on from 08:15 to 10:15', async () => {
-    const { sam, trip } = await activeUntilQuarterPastTen('08:14:59');
-    assert.deepEqual([trip.startAt, trip.endAt, trip.source], [at('08:15'), at('10:15'), 'now']);
+    const { sam, declaration } = await activeUntilQuarterPastTen('08:14:59');
+    assert.deepEqual(
+      [declaration.startAt, declaration.endAt, declaration.source],
+      [at('08:15'), at('10:15'), 'now'],
+    );
     for (const [time, status] of [
       ['08:14:59', 'pending'],
       ['08:15:00', 'active'],
@@ -51,9 +54,9 @@ contract('acceptance over HTTP', (world) => {
   });
 
   test('check 6: extending by 1 h at 09:30 ends at 11:15', async () => {
-    const { sam, trip } = await activeUntilQuarterPastTen('09:30');
-    ok(await sam.extend(trip, 60));
-    const { endAt, extensions } = await sam.read(trip);
+    const { sam, declaration } = await activeUntilQuarterPastTen('09:30');
+    ok(await sam.extend(declaration, 60));
+    const { endAt, extensions } = await sam.read(declaration);
     assert.equal(endAt, at('11:15'));
     assert.deepEqual(extensions, [
       { at: at('09:30'), oldEndAt: at('10:15'), newEndAt: at('11:15') },
@@ -61,24 +64,24 @@ contract('acceptance over HTTP', (world) => {
   });
 
   test('check 7: extending at 10:05 is too late', async () => {
-    const { sam, trip } = await activeUntilQuarterPastTen('10:05');
-    refused(await sam.extend(trip, 60), 409, 'too_late');
-    assert.equal((await sam.read(trip)).endAt, at('10:15'));
+    const { sam, declaration } = await activeUntilQuarterPastTen('10:05');
+    refused(await sam.extend(declaration, 60), 409, 'too_late');
+    assert.equal((await sam.read(declaration)).endAt, at('10:15'));
   });
 
   test('check 8: a cancelled scheduled declaration goes to History', async () => {
     const sam = await world.commuter();
-    const trip = ok(await sam.declare(sam.van, { startAt: at('10:00') }));
-    assert.deepEqual([trip.status, trip.source], ['scheduled', 'scheduled']);
-    const cancelled = ok(await sam.cancel(trip));
+    const declaration = ok(await sam.declare(sam.van, { startAt: at('10:00') }));
+    assert.deepEqual([declaration.status, declaration.source], ['scheduled', 'scheduled']);
+    const cancelled = ok(await sam.cancel(declaration));
     assert.equal(cancelled.status, 'cancelled');
     assert.deepEqual((await sam.history()).declarations, [cancelled]);
     assert.deepEqual((await sam.home()).declarations, []);
   });
 
   test('check 9: cancelling at 09:00 ends at 09:15', async () => {
-    const { sam, trip } = await activeUntilQuarterPastTen('09:00');
-    const { status, endAt } = ok(await sam.cancel(trip));
+    const { sam, declaration } = await activeUntilQuarterPastTen('09:00');
+    const { status, endAt } = ok(await sam.cancel(declaration));
     assert.deepEqual([status, endAt], ['active', at('09:15')]);
     assert.equal((await world.coverage(sam.van, at('09:14:59'))).hov, true);
     assert.equal((await world.coverage(sam.van, at('09:15:00'))).hov, false);

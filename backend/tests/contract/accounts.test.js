@@ -54,7 +54,7 @@ contract('accounts', (world) => {
     });
   });
 
-  test('ruling 18: toll sign-in goes by toll account, never by email', async () => {
+  test('toll sign-in goes by toll account, never by email', async () => {
     const account = await world.tollAccount();
     const login = await account.webLogin();
     const namesake = await world.register({ email: account.email });
@@ -71,9 +71,9 @@ contract('accounts', (world) => {
     refused(await tollSignIn(login), 503, 'unavailable');
   });
 
-  test('ruling 19: deleting cancels what is live and keeps only what started', async () => {
+  test('deleting cancels what is live and keeps only what started', async () => {
     const sam = await world.commuter(2);
-    const trip = ok(await sam.declare(sam.van));
+    const declaration = ok(await sam.declare(sam.van));
     ok(await sam.declare(sam.vehicles[1], { startAt: at('12:00') }));
     await world.setClock(at('09:00'));
     ok(await sam.call('DELETE /account'));
@@ -84,7 +84,7 @@ contract('accounts', (world) => {
     const { declarations } = ok(
       await world.office('GET /back-office/declarations', undefined, { query }),
     );
-    const kept = declarations.find(({ id }) => id === trip.id);
+    const kept = declarations.find(({ id }) => id === declaration.id);
     assert.deepEqual([kept.userId, kept.endAt], [null, at('09:15')]);
 
     await world.setClock(at('08:59', '2029-01-05'));
@@ -93,7 +93,7 @@ contract('accounts', (world) => {
     assert.equal((await world.coverage(sam.van, at('09:00'))).hov, false);
   });
 
-  test("ruling 19: a deleted account's last minutes block, and show to, the next holder", async () => {
+  test("a deleted account's last minutes block, and show to, the next holder", async () => {
     const sam = await world.commuter();
     ok(await sam.declare(sam.van));
     await world.setClock(at('09:00'));
@@ -108,7 +108,7 @@ contract('accounts', (world) => {
     ok(await next.declare(van));
   });
 
-  test('someone who only guessed a transponder learns nothing of its trips', async () => {
+  test('someone who only guessed a transponder learns nothing of its declarations', async () => {
     const account = await world.tollAccount();
     const [guesser, sam] = [await world.register(), await world.register()];
     ok(await guesser.add({ ...account.pairs[0], plate: 'GUESS' }));
@@ -117,7 +117,7 @@ contract('accounts', (world) => {
     assert.deepEqual([declarations, otherCover], [[], []]);
   });
 
-  test('ruling 20: a wrong current password is not a 401, and changes nothing', async () => {
+  test('a wrong current password is not a 401, and changes nothing', async () => {
     const sam = await world.register();
     const change = { name: 'Changed', newPassword: 'a new password' };
     refused(await sam.call('PATCH /account', change), 400, 'invalid');
@@ -126,7 +126,7 @@ contract('accounts', (world) => {
     assert.deepEqual(ok(await sam.call('GET /account')), sam.user);
   });
 
-  test('ruling 20: signing out ends one token and cancels nothing', async () => {
+  test('signing out ends one token and cancels nothing', async () => {
     const sam = await world.commuter();
     const other = await secondPhone(sam);
     ok(await sam.declare(sam.van));
@@ -135,7 +135,7 @@ contract('accounts', (world) => {
     assert.equal((await other.home()).declarations[0].status, 'pending');
   });
 
-  test('ruling 21: a sign-in lasts 90 days from its last use', async () => {
+  test('a sign-in lasts 90 days from its last use', async () => {
     const sam = await world.register();
     const idle = await secondPhone(sam);
     await world.setClock(at('07:59', '2027-04-06'));
@@ -146,7 +146,7 @@ contract('accounts', (world) => {
     ok(await sam.call('GET /home'));
   });
 
-  test('ruling 21: a password change ends every other sign-in', async () => {
+  test('a password change ends every other sign-in', async () => {
     const sam = await world.register();
     const other = await secondPhone(sam);
     ok(
@@ -161,7 +161,7 @@ contract('accounts', (world) => {
     ok(await world.signIn(sam.user.email, 'a new password'));
   });
 
-  test('ruling 23: failed sign-ins lock out one address, and not the commuter', async () => {
+  test('failed sign-ins lock out one address, and not the commuter', async () => {
     const sam = await world.register();
     const stranger = { ip: '127.0.0.2' };
     const guesses = await Promise.all(
@@ -175,7 +175,7 @@ contract('accounts', (world) => {
     ok(await world.signIn(sam.user.email, PASSWORD, stranger));
   });
 
-  test('ruling 23: toll sign-ins are throttled too, up to a ceiling for the account', async () => {
+  test('toll sign-ins are throttled too, up to a ceiling for the account', async () => {
     const login = await (await world.tollAccount()).webLogin();
     const guess = (ip) => world.anyone('POST /auth/toll-sign-in', login, { ip });
     world.tollOverride = async () => null;

@@ -10,10 +10,10 @@ contract('back office', (world) => {
 
   test('loading an account checks its vehicles again, and leaves cover alone', async () => {
     const sam = await world.commuter(2);
-    const trip = ok(await sam.declare(sam.van));
+    const declaration = ok(await sam.declare(sam.van));
     await sam.account.load({ goodStanding: false });
     assert.deepEqual(await reasons(sam), [REJECT_REASONS.suspended, REJECT_REASONS.suspended]);
-    assert.deepEqual((await sam.home()).declarations, [trip]);
+    assert.deepEqual((await sam.home()).declarations, [declaration]);
     assert.equal((await world.coverage(sam.van, at('09:00'))).hov, true);
     await sam.account.load({ transponders: [sam.account.pairs[0]] });
     assert.deepEqual(await reasons(sam), [null, REJECT_REASONS.mismatch]);

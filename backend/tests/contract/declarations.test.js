@@ -6,18 +6,18 @@ import { at, ok, refused } from '../support/world.js';
 const idsOf = ({ declarations }) => declarations.map(({ id }) => id);
 
 contract('declarations', (world) => {
-  test('rulings 2 and 3: a pending declaration that is cancelled never gives cover', async () => {
+  test('a pending declaration that is cancelled never gives cover', async () => {
     const sam = await world.commuter();
-    const trip = ok(await sam.declare(sam.van));
+    const declaration = ok(await sam.declare(sam.van));
     await world.setClock(at('08:05'));
-    ok(await sam.cancel(trip));
+    ok(await sam.cancel(declaration));
     await world.setClock(at('08:16'));
-    assert.equal((await sam.read(trip)).status, 'cancelled');
+    assert.equal((await sam.read(declaration)).status, 'cancelled');
     assert.deepEqual(await world.coverage(sam.van), { hov: false, declarationId: null });
     assert.equal(ok(await sam.declare(sam.van)).status, 'pending');
   });
 
-  test("ruling 6: Declare now is timed by the server's clock on arrival", async () => {
+  test("Declare now is timed by the server's clock on arrival", async () => {
     const sam = await world.commuter();
     await world.setClock(at('08:00:02'));
     const reply = await sam.declare(sam.van);
@@ -25,7 +25,7 @@ contract('declarations', (world) => {
     assert.equal(reply.headers['x-server-time'], at('08:00:02'));
   });
 
-  test('ruling 8: one live declaration per vehicle, even without overlap', async () => {
+  test('one live declaration per vehicle, even without overlap', async () => {
     const sam = await world.commuter();
     const booked = ok(await sam.declare(sam.van, { startAt: at('07:30', '2027-01-07') }));
     const refusal = refused(await sam.declare(sam.van), 409, 'vehicle_busy');
@@ -33,7 +33,7 @@ contract('declarations', (world) => {
     assert.match(refusal.message, /tomorrow, 7:30 AM/);
   });
 
-  test('ruling 9: 30 days ahead and 15 occupants at most', async () => {
+  test('30 days ahead and 15 occupants at most', async () => {
     const sam = await world.commuter();
     refused(
       await sam.declare(sam.van, { startAt: at('08:00', '2027-02-06') }),
@@ -44,7 +44,7 @@ contract('declarations', (world) => {
     ok(await sam.declare(sam.van, { occupants: 15, startAt: at('08:00', '2027-02-05') }));
   });
 
-  test('ruling 10: several vehicles are declared together or not at all', async () => {
+  test('several vehicles are declared together or not at all', async () => {
     const sam = await world.commuter(3);
     const [van, car, truck] = sam.vehicles;
     const first = ok(await sam.declare(car));
@@ -56,18 +56,18 @@ contract('declarations', (world) => {
     assert.equal((await world.coverage(truck, at('09:00'))).declarationId, both.id);
   });
 
-  test('ruling 11: a key applies once, and a replay shows the declaration as it is now', async () => {
+  test('a key applies once, and a replay shows the declaration as it is now', async () => {
     const sam = await world.commuter();
-    const trip = ok(await sam.declare(sam.van, {}, { key: 'declare' }));
-    ok(await sam.extend(trip, 60, { key: 'extend' }));
-    const again = ok(await sam.extend(trip, 60, { key: 'extend' }));
+    const declaration = ok(await sam.declare(sam.van, {}, { key: 'declare' }));
+    ok(await sam.extend(declaration, 60, { key: 'extend' }));
+    const again = ok(await sam.extend(declaration, 60, { key: 'extend' }));
     assert.deepEqual([again.endAt, again.extensions.length], [at('11:15'), 1]);
     await sam.account.load({ goodStanding: false });
     assert.deepEqual(ok(await sam.declare(sam.van, {}, { key: 'declare' })), again);
-    refused(await sam.extend(trip, 30, { key: 'extend' }), 422, 'key_reused');
+    refused(await sam.extend(declaration, 30, { key: 'extend' }), 422, 'key_reused');
   });
 
-  test('ruling 11: keys belong to one user, and a refusal does not use one up', async () => {
+  test('keys belong to one user, and a refusal does not use one up', async () => {
     const [sam, alex] = [await world.commuter(), await world.commuter()];
     const options = { key: 'same' };
     refused(await sam.declare(sam.van, { startAt: at('08:05') }, options), 422, 'too_early');
@@ -75,29 +75,29 @@ contract('declarations', (world) => {
     assert.equal(ok(await alex.declare(alex.van, {}, options)).userId, alex.user.id);
   });
 
-  test('ruling 12: Declare and Extend ask the toll program again; Cancel does not', async () => {
+  test('Declare and Extend ask the toll program again; Cancel does not', async () => {
     const sam = await world.commuter(2);
-    const trip = ok(await sam.declare(sam.van));
+    const declaration = ok(await sam.declare(sam.van));
     world.tollOverride = async () => ({ rejectReason: 'Toll account is suspended.' });
     refused(await sam.declare(sam.vehicles[1]), 409, 'not_verified');
-    refused(await sam.extend(trip, 60), 409, 'not_verified');
+    refused(await sam.extend(declaration, 60), 409, 'not_verified');
     for (const { verification, rejectReason } of (await sam.home()).vehicles) {
       assert.deepEqual([verification, rejectReason], ['rejected', 'Toll account is suspended.']);
     }
     assert.equal((await world.coverage(sam.van, at('09:00'))).hov, true);
-    assert.equal(ok(await sam.cancel(trip)).status, 'cancelled');
+    assert.equal(ok(await sam.cancel(declaration)).status, 'cancelled');
   });
 
-  test('ruling 12: if the toll program cannot answer, the last verification stands', async () => {
+  test('if the toll program cannot answer, the last verification stands', async () => {
     const sam = await world.commuter();
     world.tollOverride = tollOutage;
-    const trip = ok(await sam.declare(sam.van));
-    assert.equal(ok(await sam.extend(trip, 15)).endAt, at('10:30'));
+    const declaration = ok(await sam.declare(sam.van));
+    assert.equal(ok(await sam.extend(declaration, 15)).endAt, at('10:30'));
   });
 
-  test('ruling 13: a declaration keeps its own copy of the vehicle', async () => {
+  test('a declaration keeps its own copy of the vehicle', async () => {
     const sam = await world.commuter();
-    const trip = ok(await sam.declare(sam.van));
+    const declaration = ok(await sam.declare(sam.van));
     await world.setClock(at('11:00'));
     ok(await sam.call(`PATCH /vehicles/${sam.van.id}`, { plate: 'OTHER' }));
     ok(await sam.call(`DELETE /vehicles/${sam.van.id}`));
@@ -105,19 +105,19 @@ contract('declarations', (world) => {
     assert.deepEqual(past.vehicles, [{ id: sam.van.id, ...sam.account.pairs[0] }]);
     assert.deepEqual(await world.coverage(sam.van, at('09:00')), {
       hov: true,
-      declarationId: trip.id,
+      declarationId: declaration.id,
     });
     assert.deepEqual(ok(await sam.call('GET /declarations/filters')).vehicles, [
       { id: sam.van.id, plate: sam.van.plate, deleted: true },
     ]);
   });
 
-  test('ruling 14: History is paged, newest start first, and leaves out what is live', async () => {
+  test('History is paged, newest start first, and leaves out what is live', async () => {
     const sam = await world.commuter();
     const made = [];
     for (let count = 0; count < 30; count++) {
-      const trip = ok(await sam.declare(sam.van, { startAt: at(`${10 + (count % 4)}:00`) }));
-      made.push(ok(await sam.cancel(trip)));
+      const declaration = ok(await sam.declare(sam.van, { startAt: at(`${10 + (count % 4)}:00`) }));
+      made.push(ok(await sam.cancel(declaration)));
     }
     ok(await sam.declare(sam.van));
     const first = await sam.history();
@@ -127,7 +127,7 @@ contract('declarations', (world) => {
     assert.deepEqual([...first.declarations, ...second.declarations], newestFirst);
   });
 
-  test('ruling 14: History filters by corridor month and by vehicle', async () => {
+  test('History filters by corridor month and by vehicle', async () => {
     const sam = await world.commuter(2);
     const january = ok(await sam.declare(sam.van, { startAt: '2027-02-01T04:30:00Z' }));
     const february = ok(await sam.declare(sam.vehicles[1], { startAt: '2027-02-01T05:00:00Z' }));

@@ -4,7 +4,6 @@ import { REJECT_REASONS } from '@hov-declare/core/vehicle';
 import { contract, tollOutage } from '../support/targets.js';
 import { at, newPair, ok, refused } from '../support/world.js';
 
-const edit = (commuter, { id }, changes) => commuter.call(`PATCH /vehicles/${id}`, changes);
 const firstVehicle = async (commuter) => ok(await commuter.call('GET /vehicles')).vehicles[0];
 
 contract('vehicles', (world) => {
@@ -31,52 +30,29 @@ contract('vehicles', (world) => {
     });
   });
 
-  test('ruling 15: while live, only the nickname can change', async () => {
+  test('while live, only the nickname can change', async () => {
     const sam = await world.commuter();
     ok(await sam.declare(sam.van));
-    refused(await edit(sam, sam.van, { plate: 'OTHER' }), 409, 'vehicle_in_use');
+    refused(await sam.edit(sam.van, { plate: 'OTHER' }), 409, 'vehicle_in_use');
     refused(await sam.call(`DELETE /vehicles/${sam.van.id}`), 409, 'vehicle_in_use');
-    assert.equal(ok(await edit(sam, sam.van, { nickname: 'Van' })).nickname, 'Van');
-    assert.equal(ok(await edit(sam, sam.van, { ...sam.van, nickname: '' })).nickname, null);
+    assert.equal(ok(await sam.edit(sam.van, { nickname: 'Van' })).nickname, 'Van');
+    assert.equal(ok(await sam.edit(sam.van, { ...sam.van, nickname: '' })).nickname, null);
     await world.setClock(at('10:15'));
-    assert.equal(ok(await edit(sam, sam.van, { plate: 'OTHER' })).verification, 'rejected');
-    assert.equal(ok(await edit(sam, sam.van, { plate: sam.van.plate })).verification, 'verified');
+    assert.equal(ok(await sam.edit(sam.van, { plate: 'OTHER' })).verification, 'rejected');
+    assert.equal(ok(await sam.edit(sam.van, { plate: sam.van.plate })).verification, 'verified');
   });
 
-  test("ruling 16: a stranger's typo does not lock out the owner, and never takes over", async () => {
+  test("a stranger's typo does not lock out the owner, and never takes over", async () => {
     const [pair] = (await world.tollAccount()).pairs;
     const [stranger, sam] = [await world.register(), await world.register()];
     const typo = ok(await stranger.add({ ...pair, plate: 'TYPO' }));
     assert.equal(ok(await sam.add(pair)).verification, 'verified');
-    const refusal = refused(await edit(stranger, typo, pair), 409, 'transponder_held');
+    const refusal = refused(await stranger.edit(typo, pair), 409, 'transponder_held');
     assert.match(refusal.message, /toll-website login/);
-    assert.equal(ok(await edit(stranger, typo, {})).verification, 'rejected');
+    assert.equal(ok(await stranger.edit(typo, {})).verification, 'rejected');
   });
 
-  test("ruling 16: the toll account's owner takes a transponder back once it is idle", async () => {
-    const stranger = await world.commuter();
-    const [pair] = stranger.account.pairs;
-    const outsider = await world.tollSignIn(await world.tollAccount());
-    refused(await outsider.add(pair), 409, 'transponder_held');
-
-    const owner = await world.tollSignIn(stranger.account);
-    ok(await stranger.declare(stranger.van));
-    assert.match(
-      refused(await owner.add(pair), 409, 'transponder_held').message,
-      /live declaration/,
-    );
-    await world.setClock(at('10:15'));
-    assert.equal(ok(await owner.add(pair)).verification, 'verified');
-    assert.equal((await firstVehicle(stranger)).rejectReason, REJECT_REASONS.held);
-
-    assert.equal(ok(await edit(stranger, stranger.van, {})).verification, 'rejected');
-    await stranger.account.load({ goodStanding: false });
-    await stranger.account.load();
-    assert.equal((await firstVehicle(owner)).verification, 'verified');
-    assert.equal((await firstVehicle(stranger)).rejectReason, REJECT_REASONS.held);
-  });
-
-  test('ruling 16: no transponder or plate twice, and rejected vehicles count', async () => {
+  test('no transponder or plate twice, and rejected vehicles count', async () => {
     const sam = await world.commuter();
     const { plate, transponderNumber } = sam.van;
     const twice = async (pair) =>
@@ -86,10 +62,10 @@ contract('vehicles', (world) => {
     ok(await sam.add({ ...newPair(), plate, plateState: 'SC' }));
     for (let count = 2; count < 5; count++) ok(await sam.add(newPair()));
     refused(await sam.add(newPair()), 409, 'vehicle_limit');
-    assert.equal(ok(await edit(sam, sam.van, { plate: 'FIFTH' })).plate, 'FIFTH');
+    assert.equal(ok(await sam.edit(sam.van, { plate: 'FIFTH' })).plate, 'FIFTH');
   });
 
-  test('ruling 17: with no answer a new vehicle is pending, and can be checked again', async () => {
+  test('with no answer a new vehicle is pending, and can be checked again', async () => {
     const [pair] = (await world.tollAccount()).pairs;
     const sam = await world.register();
     world.tollOverride = tollOutage;
@@ -97,13 +73,13 @@ contract('vehicles', (world) => {
     assert.deepEqual([vehicle.verification, vehicle.rejectReason], ['pending', null]);
     refused(await sam.declare(vehicle), 409, 'not_verified');
     world.tollOverride = null;
-    assert.equal(ok(await edit(sam, vehicle)).verification, 'verified');
+    assert.equal(ok(await sam.edit(vehicle)).verification, 'verified');
     world.tollOverride = tollOutage;
-    assert.equal(ok(await edit(sam, vehicle, {})).verification, 'verified');
-    assert.equal(ok(await edit(sam, vehicle, { plate: 'NEW1' })).verification, 'pending');
+    assert.equal(ok(await sam.edit(vehicle, {})).verification, 'verified');
+    assert.equal(ok(await sam.edit(vehicle, { plate: 'NEW1' })).verification, 'pending');
   });
 
-  test('ruling 17: standing is told only when the pair matches', async () => {
+  test('standing is told only when the pair matches', async () => {
     const account = await world.tollAccount(3);
     const sam = await world.register();
     const reasonFor = async (pair) => ok(await sam.add(pair)).rejectReason;
@@ -118,10 +94,10 @@ contract('vehicles', (world) => {
   test('guessing plates is throttled for an hour, and nothing else is', async () => {
     const sam = await world.commuter();
     const vehicle = ok(await sam.add(newPair()));
-    for (let guess = 1; guess < 20; guess++) ok(await edit(sam, vehicle, { plate: `G${guess}` }));
-    refused(await edit(sam, vehicle, { plate: 'G20' }), 429, 'throttled');
+    for (let guess = 1; guess < 20; guess++) ok(await sam.edit(vehicle, { plate: `G${guess}` }));
+    refused(await sam.edit(vehicle, { plate: 'G20' }), 429, 'throttled');
     ok(await sam.declare(sam.van));
     await world.setClock(at('09:00'));
-    ok(await edit(sam, vehicle, { plate: 'G20' }));
+    ok(await sam.edit(vehicle, { plate: 'G20' }));
   });
 });

@@ -14,9 +14,9 @@ async function keepWriting(commuter, van, acknowledge) {
     for (const live of (await commuter.home()).declarations)
       acknowledge(ok(await commuter.cancel(live)));
     for (let lap = 0; lap < 500; lap++) {
-      const trip = acknowledge(ok(await commuter.declare(van)));
-      acknowledge(ok(await commuter.extend(trip, 15)));
-      acknowledge(ok(await commuter.cancel(trip)));
+      const declaration = acknowledge(ok(await commuter.declare(van)));
+      acknowledge(ok(await commuter.extend(declaration, 15)));
+      acknowledge(ok(await commuter.cancel(declaration)));
     }
   } catch (error) {
     if (error instanceof assert.AssertionError) throw error;
@@ -33,10 +33,10 @@ for (const [store, createDatabase] of Object.entries(STORES)) {
     for (let kill = 0; kill < 20; kill++) {
       const victim = server;
       let writesLeft = 20 + kill;
-      const acknowledge = (trip) => {
-        acknowledged.set(trip.id, trip);
+      const acknowledge = (declaration) => {
+        acknowledged.set(declaration.id, declaration);
         if (--writesLeft === 0) victim.stop('SIGKILL');
-        return trip;
+        return declaration;
       };
       await Promise.all(
         commuters.map((sam) => keepWriting(victim.commuterFor(sam), sam.van, acknowledge)),
@@ -47,11 +47,11 @@ for (const [store, createDatabase] of Object.entries(STORES)) {
       await pause(50);
     }
 
-    for (const trip of acknowledged.values()) {
-      const owner = commuters.find(({ user }) => user.id === trip.userId);
-      const stored = await server.commuterFor(owner).read(trip);
-      assert.ok(stored.extensions.length >= trip.extensions.length);
-      if (trip.cancelledAt) assert.deepEqual(stored, trip);
+    for (const declaration of acknowledged.values()) {
+      const owner = commuters.find(({ user }) => user.id === declaration.userId);
+      const stored = await server.commuterFor(owner).read(declaration);
+      assert.ok(stored.extensions.length >= declaration.extensions.length);
+      if (declaration.cancelledAt) assert.deepEqual(stored, declaration);
     }
     const halfWritten = await database.select(
       `select id from declarations d left join cover c on c.declaration_id = d.id

@@ -26,7 +26,7 @@ for (const [store, createDatabase] of Object.entries(STORES)) {
       for (const instance of instances) ok(await instance.anyone('GET /health'));
       assert.equal(
         (await database.select('select * from kysely_migration', 'hov-declare')).length,
-        1,
+        2,
       );
     });
 
@@ -39,12 +39,12 @@ for (const [store, createDatabase] of Object.entries(STORES)) {
 
     await repeat('one key applies once', async () => {
       const sam = await first.commuter();
-      const trips = await race(6, (turn) =>
+      const declarations = await race(6, (turn) =>
         via(turn, sam).declare(sam.van, {}, { key: 'a' }).then(ok),
       );
-      assert.equal(new Set(trips.map(({ id }) => id)).size, 1);
-      await race(6, (turn) => via(turn, sam).extend(trips[0], 60, { key: 'b' }).then(ok));
-      assert.equal((await sam.read(trips[0])).extensions.length, 1);
+      assert.equal(new Set(declarations.map(({ id }) => id)).size, 1);
+      await race(6, (turn) => via(turn, sam).extend(declarations[0], 60, { key: 'b' }).then(ok));
+      assert.equal((await sam.read(declarations[0])).extensions.length, 1);
     });
 
     await repeat('racing adds never give a sixth vehicle', async () => {
@@ -62,15 +62,22 @@ for (const [store, createDatabase] of Object.entries(STORES)) {
     await repeat('a takeover and a declaration never both win', async () => {
       const sam = await first.commuter();
       const owner = await first.tollSignIn(sam.account);
-      const replies = await Promise.all([via(1, owner).add(sam.van), via(2, sam).declare(sam.van)]);
-      assert.match(outcomes(replies).join(), /^(not_verified,ok|ok,transponder_held)$/);
+      const replies = await Promise.all([
+        via(1, owner).add({ ...sam.van, takeOver: true }),
+        via(2, sam).declare(sam.van),
+      ]);
+      assert.match(outcomes(replies).join(), /^(not_verified|ok),ok$/);
+      assert.deepEqual((await sam.home()).declarations, []);
+      ok(await owner.declare(replies[0].body));
     });
 
     await repeat('two owners who take from each other both succeed', async () => {
       const accounts = await race(2, () => first.tollAccount());
       const owners = await race(2, (turn) => first.tollSignIn(accounts[turn]));
       await race(2, (turn) => owners[turn].add(accounts[1 - turn].pairs[0]).then(ok));
-      const replies = await race(2, (turn) => via(turn, owners[turn]).add(accounts[turn].pairs[0]));
+      const replies = await race(2, (turn) =>
+        via(turn, owners[turn]).add({ ...accounts[turn].pairs[0], takeOver: true }),
+      );
       assert.deepEqual(outcomes(replies), ['ok', 'ok']);
     });
 

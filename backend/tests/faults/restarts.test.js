@@ -10,7 +10,7 @@ import { at, BACK_OFFICE_KEY, ok, PASSWORD } from '../support/world.js';
 
 for (const [store, createDatabase] of Object.entries(STORES)) {
   describe(`restarts on ${store}`, () => {
-    test('data and the demo clock are kept, and the sample commuter is on a trip', async (t) => {
+    test('data and the demo clock are kept, and the sample commuter is on a declaration', async (t) => {
       const { start } = await fleetFor(t, createDatabase, DEMO_SETTINGS);
       const before = await start();
       await before.setClock(at('08:00', '2027-06-01'));

@@ -8,6 +8,7 @@ const OPEN_ROUTES = [
   'GET /program',
   'GET /time',
   'POST /auth/register',
+  'POST /auth/reset-password',
   'POST /auth/sign-in',
   'POST /auth/toll-sign-in',
   'PUT /demo/clock',
@@ -37,18 +38,23 @@ onEachStore('access', (world) => {
   test("no route shows or changes one user's records for another", async () => {
     const [sam, other] = [await world.commuter(2), await world.commuter()];
     ok(await sam.cancel(ok(await sam.declare(sam.van))));
-    const trip = ok(await sam.declare(sam.van));
+    const declaration = ok(await sam.declare(sam.van));
     const before = await sam.home();
     const idle = sam.vehicles[1];
-    const body = { action: 'cancel', nickname: 'Mine', userId: sam.user.id, id: sam.user.id };
+    const ids = { userId: sam.user.id, id: sam.user.id };
+    const bodies = {
+      'PATCH /account': ids,
+      'PATCH /vehicles/{id}': { nickname: 'Mine', ...ids },
+      'POST /declarations': { vehicleIds: [idle.id], occupants: 3, durationMinutes: 60 },
+      'PATCH /declarations/{id}': { action: 'cancel' },
+    };
 
     const routes = (await allRoutes()).filter((route) => !OPEN_ROUTES.includes(route));
     for (const route of routes) {
       const intruder = await world.register();
-      const id = route.includes('/vehicles') ? idle.id : trip.id;
-      const sent = route.startsWith('GET') ? undefined : body;
+      const id = route.includes('/vehicles') ? idle.id : declaration.id;
       const query = { vehicleId: sam.van.id };
-      const reply = await intruder.call(route.replace(/{\w+}/, id), sent, { query });
+      const reply = await intruder.call(route.replace(/{\w+}/, id), bodies[route], { query });
       if (route.includes('/back-office')) refused(reply, 401, 'wrong_credentials');
       else if (route.includes('{id}')) refused(reply, 404, 'not_found');
       const shown = JSON.stringify(reply.body ?? '');
@@ -65,7 +71,7 @@ onEachStore('access', (world) => {
     }
   });
 
-  test('ruling 21: passwords and tokens are stored hashed', async () => {
+  test('passwords and tokens are stored hashed', async () => {
     const sam = await world.register();
     const [row] = await world.database.select(
       `select * from users join sessions on user_id = id where id = '${sam.user.id}'`,
@@ -74,23 +80,16 @@ onEachStore('access', (world) => {
     for (const secret of [sam.token, PASSWORD]) assert.ok(!JSON.stringify(row).includes(secret));
   });
 
-  test('ruling 19: a deleted account leaves no personal detail in any table', async () => {
+  test('a deleted account leaves no personal detail in any table', async () => {
     const sam = await world.commuter();
     ok(await sam.declare(sam.van, {}, { key: 'one' }));
     await world.signIn(sam.user.email, 'a mistake');
-    ok(await sam.call('DELETE /account'));
-    const tables = [
-      'users',
-      'sessions',
-      'vehicles',
-      'declarations',
-      'cover',
-      'idempotency_keys',
-      'failures',
-    ];
+    ok(await sam.call('DELETE /account', undefined, { key: 'two' }));
+    const tables = await world.database.tables();
+    assert.ok(tables.includes('users') && tables.includes('receipts'));
     for (const table of tables) {
       const rows = JSON.stringify(await world.database.select(`select * from ${table}`));
-      for (const trace of [sam.user.id, sam.user.email, sam.van.id])
+      for (const trace of [sam.user.id, sam.user.email, sam.van.id, sam.token])
         assert.ok(!rows.includes(trace), table);
     }
   });

@@ -36,7 +36,7 @@ onEachStore('input', (world) => {
   for (const { route, access, input = {} } of [...ENDPOINTS, ...DEMO_ENDPOINTS]) {
     test(`malformed input to ${route} is never a 5xx`, async () => {
       const sam = await world.commuter(2);
-      const trip = ok(await sam.declare(sam.vehicles[1]));
+      const declaration = ok(await sam.declare(sam.vehicles[1]));
       const everyField = {
         ...world.registration(),
         ...newPair(),
@@ -62,7 +62,7 @@ onEachStore('input', (world) => {
       const [method, pattern] = route.split(' ');
       const requests = fc.record({
         id: fc.oneof(
-          fc.constantFrom(sam.van.id, trip.id),
+          fc.constantFrom(sam.van.id, declaration.id),
           oddText.map(encode),
           fc.constant('%E0%A4%A'),
         ),

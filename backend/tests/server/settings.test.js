@@ -83,8 +83,12 @@ for (const [store, createDatabase] of Object.entries(STORES)) {
       );
     });
 
-    test('open routes are limited per address, and a forwarded one is not believed', async (t) => {
-      const server = await serverWith(t, { ...REAL_SETTINGS, RATE_LIMIT_PER_MINUTE: '2' });
+    test('open routes are limited per address, and a forwarded one can be ignored', async (t) => {
+      const server = await serverWith(t, {
+        ...REAL_SETTINGS,
+        RATE_LIMIT_PER_MINUTE: '2',
+        TRUST_PROXY: 'none',
+      });
       const sam = await server.register();
       assert.equal((await fromProxy(server, '127.0.0.2')).statusCode, 200);
       assert.equal((await fromProxy(server, '127.0.0.3')).json().code, 'throttled');

@@ -14,18 +14,23 @@ async function runOnPostgres(connectionString, text) {
   return client.query(text).finally(() => client.end());
 }
 
+const namesOf = (rows) => rows.map(({ name }) => name);
+
 function freshSqlite() {
   const DATA_DIR = mkdtempSync(path.join(tmpdir(), 'hov-test-'));
   const file = (name = 'demo') => path.join(DATA_DIR, `${name}.sqlite`);
+  async function select(text, name) {
+    const database = new Database(file(name));
+    const statement = database.prepare(text);
+    const rows = statement.reader ? statement.all() : void statement.run();
+    database.close();
+    return rows;
+  }
   return {
     settings: { DATA_DIR },
     file,
-    async select(text, name) {
-      const database = new Database(file(name));
-      const rows = database.prepare(text).all();
-      database.close();
-      return rows;
-    },
+    select,
+    tables: () => select("select name from sqlite_schema where type = 'table'").then(namesOf),
     drop: async () => rmSync(DATA_DIR, { recursive: true, force: true }),
   };
 }
@@ -34,9 +39,12 @@ async function freshPostgres() {
   const name = `hov_${randomUUID().replaceAll('-', '')}`;
   await runOnPostgres(TEST_DATABASE_URL, `create database ${name}`);
   const DATABASE_URL = new URL(`/${name}`, TEST_DATABASE_URL).href;
+  const select = async (text) => (await runOnPostgres(DATABASE_URL, text)).rows;
   return {
     settings: { DATABASE_URL },
-    select: async (text) => (await runOnPostgres(DATABASE_URL, text)).rows,
+    select,
+    tables: () =>
+      select("select tablename as name from pg_tables where schemaname = 'public'").then(namesOf),
     drop: () => runOnPostgres(TEST_DATABASE_URL, `drop database ${name} with (force)`),
   };
 }

@@ -7,7 +7,12 @@ const COMMAND = fileURLToPath(new URL('../../bin/hov-declare.js', import.meta.ur
 
 /** Starts the server as a process of its own on a free loopback port. Rejects if it exits. */
 export async function startInstance(settings, command = [process.execPath, COMMAND]) {
-  const env = { PATH: process.env.PATH, PORT: '0', ...settings };
+  const env = {
+    PATH: process.env.PATH,
+    PORT: '0',
+    USER_RATE_LIMIT_PER_MINUTE: '1000000',
+    ...settings,
+  };
   const child = spawn(command[0], command.slice(1), { env });
   const exited = once(child, 'close');
   let output = '';

@@ -7,7 +7,12 @@ import { createTollProgram } from '../../src/toll/program.js';
 import { STORES } from './databases.js';
 import { at, BACK_OFFICE_KEY, createWorld } from './world.js';
 
-export const DEMO_SETTINGS = { DEMO: '1', BACK_OFFICE_KEY, RATE_LIMIT_PER_MINUTE: '1000000' };
+export const DEMO_SETTINGS = {
+  DEMO: '1',
+  BACK_OFFICE_KEY,
+  RATE_LIMIT_PER_MINUTE: '1000000',
+  USER_RATE_LIMIT_PER_MINUTE: '1000000',
+};
 export const REAL_SETTINGS = {
   ...DEMO_SETTINGS,
   DEMO: '0',

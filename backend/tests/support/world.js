@@ -49,20 +49,23 @@ export function createWorld(send) {
       token,
       user,
       call,
-      add: (pair) => call('POST /vehicles', pair),
-      declare: (vehicles, trip, options) =>
+      add: (pair, options) => call('POST /vehicles', pair, options),
+      edit: ({ id }, changes, options) => call(`PATCH /vehicles/${id}`, changes, options),
+      settle: async (key) => ok(await call(`POST /writes/${encodeURIComponent(key)}/settle`)),
+      declare: (vehicles, details, options) =>
         call(
           'POST /declarations',
           {
             vehicleIds: [vehicles].flat().map(({ id }) => id),
             occupants: 3,
             durationMinutes: 120,
-            ...trip,
+            ...details,
           },
           options,
         ),
-      extend: (trip, minutes, options) => change(trip, { action: 'extend', minutes }, options),
-      cancel: (trip) => change(trip, { action: 'cancel' }),
+      extend: (declaration, minutes, options) =>
+        change(declaration, { action: 'extend', minutes }, options),
+      cancel: (declaration, options) => change(declaration, { action: 'cancel' }, options),
       home: async () => ok(await call('GET /home')),
       history: async (query) => ok(await call('GET /declarations', undefined, { query })),
       read: async ({ id }) => ok(await call(`GET /declarations/${id}`)),

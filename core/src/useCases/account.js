@@ -1,8 +1,8 @@
 import { cancel, isLive } from '../declaration.js';
 import { Refusal, signedOut } from '../refusal.js';
 import { userToWire } from '../wire.js';
-import { asUser } from './asUser.js';
 import { passwordCheckLimits, throttle } from './throttle.js';
+import { writeAndSignOut, writeOnce } from './writes.js';
 
 const wrongPassword = () =>
   new Refusal('wrong_password', 'Current password is wrong', { field: 'currentPassword' });
@@ -17,7 +17,6 @@ export function accountUseCases(context) {
     return user;
   }
 
-  // Hashing is slow, so it is done before the user's lock is taken.
   async function preparePasswordChange(userId, currentPassword, newPassword) {
     const { passwordHash } = await findUser(userId);
     if (passwordHash === null) {
@@ -38,31 +37,42 @@ export function accountUseCases(context) {
   return {
     readAccount: async ({ userId }) => userToWire(await findUser(userId)),
 
-    async changeAccount({ userId, tokenHash }, { currentPassword, newPassword, ...details }) {
-      const password =
-        newPassword && (await preparePasswordChange(userId, currentPassword, newPassword));
-      return asUser(context, userId, async ({ tx, user }) => {
-        const changed = { ...user, ...details };
-        if (password) {
-          if (user.passwordHash !== password.from) throw wrongPassword();
-          changed.passwordHash = password.to;
-          await tx.deleteOtherSessions(userId, tokenHash);
-        }
-        await tx.updateUser(changed);
-        return userToWire(changed);
+    changeAccount(caller, { currentPassword, newPassword, ...details }) {
+      const { userId, token, tokenHash } = caller;
+      // The token is stored nowhere, so with it in the digest the passwords cannot be guessed back.
+      const secrets = newPassword ? [token, currentPassword, newPassword] : [];
+      return writeOnce(context, caller, {
+        request: ['change account', details, ...secrets],
+        record: { kind: 'user', id: userId },
+        prepare: newPassword && (() => preparePasswordChange(userId, currentPassword, newPassword)),
+        async apply({ tx, user }, password) {
+          const changed = { ...user, ...details };
+          if (password) {
+            if (user.passwordHash !== password.from) throw wrongPassword();
+            changed.passwordHash = password.to;
+            await tx.deleteOtherSessions(userId, tokenHash);
+          }
+          await tx.updateUser(changed);
+          return userToWire(changed);
+        },
       });
     },
 
-    deleteAccount: ({ userId }) =>
-      asUser(context, userId, async ({ tx, now }) => {
-        const { declarations } = await tx.findGarage(userId, now);
-        for (const declaration of declarations) {
-          if (declaration.userId === userId && isLive(declaration, now)) {
-            await tx.updateDeclaration(cancel(declaration, now));
+    async deleteAccount(caller) {
+      await writeAndSignOut(context, caller, {
+        request: ['delete account'],
+        async apply({ tx, user, now }) {
+          const { declarations } = await tx.findVehiclesAndDeclarations(user.id, now);
+          for (const declaration of declarations) {
+            if (declaration.userId === user.id && isLive(declaration, now)) {
+              await tx.updateDeclaration(cancel(declaration, now));
+            }
           }
-        }
-        await tx.retainStartedDeclarations(userId, now);
-        await tx.deleteUser(userId);
-      }),
+          await tx.retainStartedDeclarations(user.id, now);
+          await tx.deleteUser(user.id);
+        },
+      });
+      await store.eraseDeleted();
+    },
   };
 }

@@ -1,67 +1,56 @@
-import { DAY, IDEMPOTENCY_KEY_LIFETIME, SESSION_LIFETIME } from '../limits.js';
+import { ID_PATTERN, squeeze } from '../fields.js';
 import { readPage } from '../paging.js';
-import { Refusal } from '../refusal.js';
-import { isVerified } from '../vehicle.js';
-import { pageToWire } from '../wire.js';
-import { askToll, recordVerdict } from './verification.js';
+import { readReference } from '../reference.js';
+import { notFound, Refusal } from '../refusal.js';
+import { REJECT_REASONS } from '../vehicle.js';
+import { declarationToWire, pageToWire } from '../wire.js';
+import { releaseTransponder } from './ownership.js';
 
 const PAGE_SIZE = 100;
 
-/** What the toll back office loads and asks, and the purge that its retention period drives. */
+/** What the toll back office asks about declarations, and what its support desk can do. */
 export function backOfficeUseCases(context) {
-  const { store, clock, hasher, retentionDays } = context;
+  const { store, clock } = context;
 
-  async function reverifyVehicles(transponderNumber) {
-    const vehicles = await store.findVehiclesByTransponder(transponderNumber);
-    const live = vehicles.length > 1 && (await store.findLiveCover(transponderNumber, clock.now()));
-    // Where users share a number, the holder goes first, then whoever is mid-trip, then the oldest.
-    const rank = (vehicle) => 2 * isVerified(vehicle) + (vehicle.id === live?.vehicleId);
-    for (const vehicle of vehicles.sort((a, b) => rank(b) - rank(a))) {
-      await recordVerdict(context, vehicle, await askToll(context, vehicle));
-    }
+  /** For each `{ transponderNumber, at }`, in order: `{ hov, declarationId, reference }`. */
+  const readCoverages = async (crossings) =>
+    (await store.findCovers(crossings)).map((cover) => ({
+      hov: Boolean(cover),
+      declarationId: cover?.id ?? null,
+      reference: cover?.reference ?? null,
+    }));
+
+  async function findByReferenceOrId(typed) {
+    const reference = readReference(squeeze(typed));
+    if (reference) return store.findDeclarationByReference(reference);
+    const id = typed.trim().toLowerCase();
+    return ID_PATTERN.test(id) && store.findDeclaration(id);
   }
 
   return {
-    async loadTollAccount(accountNumber, { webLogin, transponders, ...details }) {
-      const account = {
-        accountNumber,
-        ...details,
-        username: webLogin?.username ?? null,
-        passwordHash: webLogin ? await hasher.hashPassword(webLogin.password) : null,
-      };
-      const dropped = await store.replaceTollAccount(account, transponders);
-      if (!dropped) {
-        throw new Refusal('username_taken', 'Username belongs to another toll account.', {
-          field: 'webLogin.username',
-        });
-      }
-      const listed = transponders.map(({ transponderNumber }) => transponderNumber);
-      for (const number of new Set([...dropped, ...listed])) await reverifyVehicles(number);
-      return { accountNumber };
-    },
+    readCoverages,
 
     async readCoverage({ transponderNumber, at = clock.now() }) {
-      // One transponder's declarations never overlap, so only the next to end can cover `at`.
-      const next = await store.findLiveCover(transponderNumber, at);
-      const hov = Boolean(next) && next.startAt <= at;
-      return { hov, declarationId: hov ? next.declarationId : null };
+      const [{ hov, declarationId }] = await readCoverages([{ transponderNumber, at }]);
+      return { hov, declarationId };
     },
 
-    listCovering: async (query) =>
-      pageToWire(
-        await readPage(PAGE_SIZE, (limit) => store.findCovering({ ...query, limit })),
-        clock.now(),
-      ),
+    async searchDeclarations({ from = 0, to = Number.MAX_SAFE_INTEGER, ...filters }) {
+      const read = (limit) => store.searchDeclarations({ ...filters, from, to, limit });
+      return pageToWire(await readPage(PAGE_SIZE, read), clock.now());
+    },
 
-    /** Deletes whatever has outlived its period. Any number of instances may run it at once. */
-    purge() {
-      const now = clock.now();
-      return store.purge({
-        retainedBefore: now - retentionDays * DAY,
-        sessionsBefore: now - SESSION_LIFETIME,
-        keysBefore: now - IDEMPOTENCY_KEY_LIFETIME,
-        failuresBefore: now,
-      });
+    async lookUpDeclaration(typed) {
+      const declaration = await findByReferenceOrId(typed);
+      if (!declaration) throw notFound('Declaration');
+      return declarationToWire(declaration, clock.now());
+    },
+
+    async freeTransponder(number) {
+      const wasHeld = await store.transaction((tx) =>
+        releaseTransponder(context, { tx, now: clock.now() }, number, REJECT_REASONS.freed),
+      );
+      if (!wasHeld) throw new Refusal('not_found', 'No app account holds this transponder.');
     },
   };
 }

@@ -1,4 +1,5 @@
 import {
+  awaitsStart,
   cancel,
   extend,
   liveForTransponder,
@@ -6,12 +7,12 @@ import {
   startRefusal,
 } from '../declaration.js';
 import { ID_PATTERN } from '../fields.js';
+import { newReference } from '../reference.js';
 import { notFound, Refusal } from '../refusal.js';
-import { isVerified, requireVerified } from '../vehicle.js';
-import { declarationToWire } from '../wire.js';
-import { asUser } from './asUser.js';
-import { ownVehicle } from './vehicles.js';
-import { askToll, recordVerdict } from './verification.js';
+import { isVerified, ownVehicle, requireVerified } from '../vehicle.js';
+import { declarationToWire, toIso } from '../wire.js';
+import { checkVehicle } from './verification.js';
+import { writeOnce } from './writes.js';
 
 async function ownDeclaration(store, userId, id) {
   const declaration = ID_PATTERN.test(id) && (await store.findDeclaration(id));
@@ -19,21 +20,30 @@ async function ownDeclaration(store, userId, id) {
   return declaration;
 }
 
+async function cancelReplaced({ tx, user, now }, id) {
+  const replaced = await ownDeclaration(tx, user.id, id);
+  if (!awaitsStart(replaced, now)) {
+    const what = replaced.cancelledAt === null ? 'has already started' : 'was cancelled';
+    throw new Refusal('not_replaceable', `That declaration ${what}, so its time cannot change.`, {
+      field: 'replaces',
+    });
+  }
+  await tx.updateDeclaration(cancel(replaced, now));
+}
+
+// Left out when unused, so that keys stored before a field existed still match their requests.
+const ifGiven = (value) => (value === null ? [] : [value]);
+
 /** Declaring, extending and cancelling. */
 export function declarationUseCases(context) {
-  const { store, clock, hasher, corridor, newId } = context;
+  const { store, clock, corridor, newId } = context;
 
   // A rejection is stored on its own, so it outlives the refusal that it causes.
-  async function checkStanding(vehicles, vehicleIds) {
-    const named = vehicles.filter(
+  async function checkStanding(userId, vehicleIds) {
+    const named = (await store.findVehicles(userId)).filter(
       (vehicle) => isVerified(vehicle) && vehicleIds.includes(vehicle.id),
     );
-    await Promise.all(
-      named.map(async (vehicle) => {
-        const verdict = await askToll(context, vehicle);
-        if (verdict?.rejectReason) await recordVerdict(context, vehicle, verdict);
-      }),
-    );
+    await Promise.all(named.map((vehicle) => checkVehicle(context, vehicle)));
   }
 
   function requireFree(vehicle, declarations, now) {
@@ -51,56 +61,70 @@ export function declarationUseCases(context) {
     });
   }
 
-  // The key is claimed in the write's own transaction, so a refusal leaves no trace of it.
-  const writeOnce = ({ userId, key, request, declarationId }, apply) =>
-    asUser(context, userId, async ({ tx, now }) => {
-      const fingerprint = hasher.digest(JSON.stringify(request));
-      // Asked together, these two cost one round trip.
-      const [earlier, garage] = await Promise.all([
-        key && tx.claimKey({ userId, key, fingerprint, declarationId, createdAt: now }),
-        tx.findGarage(userId, now),
-      ]);
-      if (earlier && earlier.fingerprint !== fingerprint) {
-        throw new Refusal('key_reused', 'This Idempotency-Key was used for a different request.');
-      }
-      const declaration = await (earlier
-        ? tx.findDeclaration(earlier.declarationId)
-        : apply(tx, now, garage));
-      return declarationToWire(declaration, now);
-    });
+  function requireEndAsSeen({ endAt, cancelledAt }, fromEndAt, now) {
+    if (fromEndAt === null || fromEndAt === endAt || cancelledAt !== null) return;
+    const message = `Not extended: the end has already moved to ${corridor.dayAndTime(endAt, now)}.`;
+    throw new Refusal('end_changed', message, { endAt: toIso(endAt) });
+  }
 
   return {
-    async declare({ userId, vehicles: known }, { occupants, durationMinutes, ...trip }, key) {
-      const vehicleIds = [...new Set(trip.vehicleIds)];
-      const startAt = trip.startAt ?? null;
-      const request = [[...vehicleIds].sort(), occupants, durationMinutes, startAt];
+    async declare(
+      caller,
+      { occupants, durationMinutes, startAt = null, replaces = null, ...sent },
+    ) {
+      const { userId } = caller;
+      const vehicleIds = [...new Set(sent.vehicleIds)];
       const id = newId();
-      await checkStanding(known, vehicleIds);
-      return writeOnce({ userId, key, request, declarationId: id }, async (tx, now, garage) => {
-        const vehicles = vehicleIds.map((vehicleId) => ownVehicle(garage.vehicles, vehicleId));
-        const refusal = startAt !== null && startRefusal(startAt, now, corridor);
-        if (refusal) throw refusal;
-        requireVerified(vehicles);
-        for (const vehicle of vehicles) requireFree(vehicle, garage.declarations, now);
-        const plan = { id, userId, vehicles, occupants, durationMinutes, startAt };
-        const declaration = newDeclaration(plan, now);
-        await tx.insertDeclaration(declaration);
-        return declaration;
+      await checkStanding(userId, vehicleIds);
+      return writeOnce(context, caller, {
+        request: [
+          [...vehicleIds].sort(),
+          occupants,
+          durationMinutes,
+          startAt,
+          ...ifGiven(replaces),
+        ],
+        record: { kind: 'declaration', id },
+        async apply(locked) {
+          const { tx, now } = locked;
+          if (replaces !== null) await cancelReplaced(locked, replaces);
+          const current = await tx.findVehiclesAndDeclarations(userId, now);
+          const vehicles = vehicleIds.map((vehicleId) => ownVehicle(current.vehicles, vehicleId));
+          const refusal = startAt !== null && startRefusal(startAt, now, corridor);
+          if (refusal) throw refusal;
+          requireVerified(vehicles);
+          for (const vehicle of vehicles) requireFree(vehicle, current.declarations, now);
+          const plan = { id, userId, vehicles, occupants, durationMinutes, startAt };
+          const declaration = newDeclaration({ ...plan, reference: newReference() }, now);
+          await tx.insertDeclaration(declaration, vehicles);
+          return declarationToWire(declaration, now);
+        },
       });
     },
 
-    async changeDeclaration({ userId, vehicles: known }, id, { action, minutes }, key) {
+    async changeDeclaration(caller, id, { action, minutes, fromEndAt = null }) {
+      const { userId } = caller;
       const vehicleIds = (await ownDeclaration(store, userId, id)).vehicles.map((copy) => copy.id);
-      if (action === 'extend') await checkStanding(known, vehicleIds);
-      const request = [id, action, minutes];
-      return writeOnce({ userId, key, request, declarationId: id }, async (tx, now, garage) => {
-        const current = await tx.findDeclaration(id);
-        const changed = action === 'extend' ? extend(current, minutes, now) : cancel(current, now);
-        if (action === 'extend') {
-          requireVerified(garage.vehicles.filter((vehicle) => vehicleIds.includes(vehicle.id)));
-        }
-        await tx.updateDeclaration(changed);
-        return changed;
+
+      async function extended(tx, declaration, now) {
+        requireEndAsSeen(declaration, fromEndAt, now);
+        const longer = extend(declaration, minutes, now);
+        const vehicles = await tx.findVehicles(userId);
+        requireVerified(vehicles.filter((vehicle) => vehicleIds.includes(vehicle.id)));
+        return longer;
+      }
+
+      if (action === 'extend') await checkStanding(userId, vehicleIds);
+      return writeOnce(context, caller, {
+        request: [id, action, minutes, ...ifGiven(fromEndAt)],
+        record: { kind: 'declaration', id },
+        async apply({ tx, now }) {
+          const current = await tx.findDeclaration(id);
+          const changed =
+            action === 'extend' ? await extended(tx, current, now) : cancel(current, now);
+          await tx.updateDeclaration(changed);
+          return declarationToWire(changed, now);
+        },
       });
     },
 

@@ -16,9 +16,9 @@ const coverByOthers = (vehicles, others) =>
       })),
   );
 
-/** Home and the vehicle list, from what `authenticate` has just read. */
+/** Home, from what `authenticateWithHome` has just read. */
 export const homeUseCases = ({ clock }) => ({
-  readHome({ userId, vehicles, declarations, asOf }) {
+  readHome({ userId, home: { vehicles, declarations, asOf } }) {
     const now = clock.now();
     return {
       vehicles: vehicles.map(vehicleToWire),
@@ -32,6 +32,4 @@ export const homeUseCases = ({ clock }) => ({
       asOf: toIso(asOf),
     };
   },
-
-  listVehicles: ({ vehicles }) => ({ vehicles: vehicles.map(vehicleToWire) }),
 });

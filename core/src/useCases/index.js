@@ -1,11 +1,16 @@
 import { createCorridor, zoneNamesOf } from '../corridor.js';
 import { accountUseCases } from './account.js';
+import { authenticationUseCases } from './authentication.js';
 import { backOfficeUseCases } from './backOffice.js';
 import { declarationUseCases } from './declarations.js';
 import { historyUseCases } from './history.js';
 import { homeUseCases } from './home.js';
 import { sessionUseCases } from './sessions.js';
+import { tollAccountUseCases } from './tollAccounts.js';
+import { tollLoginUseCases } from './tollLogins.js';
+import { upkeepUseCases } from './upkeep.js';
 import { vehicleUseCases } from './vehicles.js';
+import { writeUseCases } from './writes.js';
 
 /**
  * Everything that the API does, over the ports passed in: `store`, `clock`, `hasher`, `toll`,
@@ -18,12 +23,17 @@ export function createUseCases({ program, ...ports }) {
   return {
     clock: ports.clock,
     program: description,
+    ...authenticationUseCases(context),
     ...sessionUseCases(context),
+    ...tollLoginUseCases(context),
+    ...writeUseCases(context),
     ...accountUseCases(context),
     ...homeUseCases(context),
     ...vehicleUseCases(context),
     ...declarationUseCases(context),
     ...historyUseCases(context),
+    ...tollAccountUseCases(context),
     ...backOfficeUseCases(context),
+    ...upkeepUseCases(context),
   };
 }

@@ -1,49 +1,64 @@
-import { TERMS_MESSAGE } from '../fields.js';
-import { HOUR, JUST_ENDED_SPAN, SESSION_LIFETIME } from '../limits.js';
-import { Refusal, signedOut } from '../refusal.js';
+import { plainEmail } from '../email.js';
+import { MAX_SESSIONS } from '../limits.js';
+import { Refusal } from '../refusal.js';
 import { userToWire } from '../wire.js';
 import { asUser } from './asUser.js';
 import { signInLimits, throttle } from './throttle.js';
+import { writeAndSignOut, writeOnce } from './writes.js';
 
-// Recording every use would turn each read into a write.
-const USE_RECORDED_EVERY = HOUR;
+/** The refusal that does not say which half of a login was wrong. */
+export const wrongLogin = (what) => new Refusal('wrong_credentials', `Wrong ${what} or password.`);
 
-const wrongLogin = (what) => new Refusal('wrong_credentials', `Wrong ${what} or password.`);
+/** Runs `attempt` under the sign-in throttle. Resolves to whom it found, if anyone. */
+export const tryLogin = (context, { account, address }, attempt) =>
+  throttle(context, { limits: signInLimits(account, address), attempt, failed: (who) => !who });
 
-/** Registering, signing in and out, and recognising a token. */
+/** A user who has just accepted the terms. */
+export function newUser({ clock, newId }, details) {
+  const now = clock.now();
+  return {
+    id: newId(),
+    phone: '',
+    passwordHash: null,
+    tollAccountNumber: null,
+    biometricEnabled: false,
+    termsAcceptedAt: now,
+    createdAt: now,
+    ...details,
+  };
+}
+
+/** Signs a user in. If they have too many sign-ins, the one that has been idle longest ends. */
+export async function startSession({ clock, hasher, newToken }, tx, user) {
+  const token = newToken();
+  await tx.keepLatestSessions(user.id, MAX_SESSIONS - 1);
+  await tx.insertSession({
+    tokenHash: hasher.digest(token),
+    userId: user.id,
+    lastUsedAt: clock.now(),
+  });
+  return { token, user: userToWire(user) };
+}
+
+/** Registering, signing in with a password, and signing out. */
 export function sessionUseCases(context) {
-  const { store, clock, hasher, toll, newId, newToken } = context;
+  const { store, hasher } = context;
 
-  function newUser(details) {
-    const now = clock.now();
-    return {
-      id: newId(),
-      phone: '',
-      passwordHash: null,
-      tollAccountNumber: null,
-      biometricEnabled: false,
-      termsAcceptedAt: now,
-      createdAt: now,
-      ...details,
-    };
+  // Two accounts can be stored under one address, if one has it with stray characters.
+  async function findByPassword(email, password) {
+    for (const spelling of new Set([email, plainEmail(email)])) {
+      const user = await store.findPasswordUser(spelling);
+      if (await hasher.verifyPassword(user?.passwordHash, password)) return user;
+    }
+    return undefined;
   }
-
-  async function startSession(tx, user) {
-    const token = newToken();
-    const tokenHash = hasher.digest(token);
-    await tx.insertSession({ tokenHash, userId: user.id, lastUsedAt: clock.now() });
-    return { token, user: userToWire(user) };
-  }
-
-  const checkLogin = (account, address, attempt) =>
-    throttle(context, { limits: signInLimits(account, address), attempt, failed: (who) => !who });
 
   return {
     async register({ name, email, phone, password }) {
-      const passwordHash = await hasher.hashPassword(password);
-      const user = newUser({ name, email, phone, passwordHash });
+      const passwordHash = await hasher.hashPassword(password, { forStranger: true });
+      const user = newUser(context, { name, email, phone, passwordHash });
       return store.transaction(async (tx) => {
-        if (await tx.insertUser(user)) return startSession(tx, user);
+        if (await tx.insertUser(user)) return startSession(context, tx, user);
         throw new Refusal('email_taken', 'Email is already registered. Sign in instead.', {
           field: 'email',
         });
@@ -51,51 +66,28 @@ export function sessionUseCases(context) {
     },
 
     async signIn({ email, password }, address) {
-      const found = await checkLogin(`app ${email}`, address, async () => {
-        const user = await store.findPasswordUser(email);
-        return (await hasher.verifyPassword(user?.passwordHash, password)) && user;
-      });
+      const account = `app ${plainEmail(email)}`;
+      const found = await tryLogin(context, { account, address }, () =>
+        findByPassword(email, password),
+      );
       if (!found) throw wrongLogin('email');
       return asUser(context, found.id, ({ tx, user }) => {
         // The password may have been changed while it was being checked.
         if (user.passwordHash !== found.passwordHash) throw wrongLogin('email');
-        return startSession(tx, user);
+        return startSession(context, tx, user);
       });
     },
 
-    async tollSignIn({ username, password, acceptTerms }, address) {
-      const account = await checkLogin(`toll ${username}`, address, () =>
-        toll.checkLogin({ username, password }).catch(() => {
-          throw new Refusal('unavailable', 'The toll program is not answering. Try again soon.');
-        }),
-      );
-      if (!account) throw wrongLogin('username');
-      const { accountNumber, name, email } = account;
-      if (acceptTerms) {
-        await store.insertUser(newUser({ name, email, tollAccountNumber: accountNumber }));
-      }
-      const found = await store.findTollUser(accountNumber);
-      if (!found) throw new Refusal('terms_required', TERMS_MESSAGE, { field: 'acceptTerms' });
-      return asUser(context, found.id, ({ tx, user }) => startSession(tx, user));
-    },
+    signOut: (caller) =>
+      writeAndSignOut(context, caller, {
+        request: ['sign out'],
+        apply: ({ tx }) => tx.deleteSession(caller.tokenHash),
+      }),
 
-    /**
-     * Who holds this token. The same query brings their vehicles and the recent declarations on
-     * those transponders, so Home costs one round trip and needs no cache.
-     */
-    async authenticate(token) {
-      if (!token) throw signedOut();
-      const asOf = clock.now();
-      const tokenHash = hasher.digest(token);
-      const session = await store.findSession(tokenHash, asOf - JUST_ENDED_SPAN);
-      if (!session || asOf - session.lastUsedAt >= SESSION_LIFETIME) throw signedOut();
-      if (asOf - session.lastUsedAt >= USE_RECORDED_EVERY) {
-        await store.touchSession(tokenHash, asOf);
-      }
-      const { userId, vehicles, declarations } = session;
-      return { tokenHash, userId, vehicles, declarations, asOf };
-    },
-
-    signOut: ({ tokenHash }) => store.deleteSession(tokenHash),
+    signOutOthers: (caller) =>
+      writeOnce(context, caller, {
+        request: ['sign out others'],
+        apply: ({ tx }) => tx.deleteOtherSessions(caller.userId, caller.tokenHash),
+      }),
   };
 }

@@ -3,17 +3,19 @@ import { Refusal } from '../refusal.js';
 
 /** One address gets few guesses. The account's ceiling is high, so a stranger cannot fill it. */
 export const signInLimits = (account, address) => [
-  { key: `sign-in ${account} from ${address}`, most: 10, span: 15 * MINUTE, resets: true },
-  { key: `sign-in ${account}`, most: 200, span: 15 * MINUTE },
+  { key: `sign-in ${account} from ${address}`, maxFailures: 10, span: 15 * MINUTE, resets: true },
+  { key: `sign-in ${account}`, maxFailures: 200, span: 15 * MINUTE },
 ];
 
 /** Guesses at the current password by someone who is already signed in. */
 export const passwordCheckLimits = (userId) => [
-  { key: `password ${userId}`, most: 10, span: 15 * MINUTE, resets: true },
+  { key: `password ${userId}`, maxFailures: 10, span: 15 * MINUTE, resets: true },
 ];
 
 /** Guesses at which plate goes with which transponder. */
-export const verificationLimits = (userId) => [{ key: `verify ${userId}`, most: 20, span: HOUR }];
+export const verificationLimits = (userId) => [
+  { key: `verify ${userId}`, maxFailures: 20, span: HOUR },
+];
 
 function throttled(expiresAt, now) {
   const minutes = Math.max(1, Math.ceil((expiresAt - now) / MINUTE));
@@ -32,16 +34,20 @@ export async function throttle({ store, clock, hasher }, { limits, attempt, fail
     const keys = counters.map(({ key }) => key);
     const tallies = await store.findFailures(keys, now);
     const used = tallies.map((tally) => ({ ...counters[keys.indexOf(tally.key)], ...tally }));
-    const full = used.find(({ failures, most }) => failures >= most);
+    const full = used.find(({ failures, maxFailures }) => failures >= maxFailures);
     if (full) throw throttled(full.expiresAt, now);
-    for (const { key, resets } of used) if (forgive && resets) await store.clearFailures(key);
+    for (const { key, resets } of used) {
+      if (forgive && resets) await store.transaction((tx) => tx.clearFailures(key));
+    }
   }
 
   async function countFailure() {
     const now = clock.now();
-    for (const { key, most, span } of counters) {
-      const { failures, expiresAt } = await store.addFailure(key, now, now + span);
-      if (failures > most) throw throttled(expiresAt, now);
+    for (const { key, maxFailures, span } of counters) {
+      const { failures, expiresAt } = await store.transaction((tx) =>
+        tx.addFailure(key, now, now + span),
+      );
+      if (failures > maxFailures) throw throttled(expiresAt, now);
     }
   }
 

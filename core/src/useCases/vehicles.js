@@ -1,23 +1,24 @@
 import { liveForVehicle } from '../declaration.js';
+import { ID_PATTERN } from '../fields.js';
 import { notFound, Refusal } from '../refusal.js';
-import { requireRoomFor, samePair } from '../vehicle.js';
+import { isVerified, ownVehicle, REJECT_REASONS, requireRoomFor, samePair } from '../vehicle.js';
 import { vehicleToWire } from '../wire.js';
-import { asUser } from './asUser.js';
+import { claimTransponder, transponderHeld } from './ownership.js';
+import { recheckTransponders } from './rechecks.js';
 import { throttle, verificationLimits } from './throttle.js';
-import { askToll, claimTransponder, reverified, withVerdict } from './verification.js';
+import { askToll, rejected, withVerdict } from './verification.js';
+import { writeOnce } from './writes.js';
 
-const HELD_MESSAGES = {
-  held: 'Transponder number is linked to another HOV Declare account. If it is yours, sign in with your toll-website login and add it there.',
-  in_use:
-    'Transponder number has a live declaration on another HOV Declare account. Add it with this toll-website login once that has ended.',
+const EDITABLE = ['transponderNumber', 'plate', 'plateState', 'nickname'];
+const UNCHECKED = {
+  verification: 'pending',
+  rejectReason: null,
+  accountNumber: null,
+  released: false,
 };
 
-/** The user's vehicle with this id. */
-export function ownVehicle(vehicles, id) {
-  const vehicle = vehicles.find((candidate) => candidate.id === id);
-  if (!vehicle) throw notFound('Vehicle');
-  return vehicle;
-}
+const editsIn = (sent) =>
+  Object.fromEntries(EDITABLE.filter((name) => name in sent).map((name) => [name, sent[name]]));
 
 function requireIdle(declarations, vehicle, now, consequence) {
   if (liveForVehicle(declarations, vehicle.id, now)) {
@@ -25,75 +26,153 @@ function requireIdle(declarations, vehicle, now, consequence) {
   }
 }
 
-// A vehicle whose pair is new to the user starts from pending, whatever it was before.
-async function withNewPair(write, vehicle, otherVehicles, verdict) {
-  requireRoomFor(vehicle, otherVehicles);
-  const obstacle = await claimTransponder(write, vehicle.transponderNumber, verdict);
-  if (obstacle) {
-    throw new Refusal('transponder_held', HELD_MESSAGES[obstacle], { field: 'transponderNumber' });
+function requireGood(verdict) {
+  if (!verdict) {
+    const message = 'The toll program is not answering, so the change cannot be checked.';
+    throw new Refusal('would_be_rejected', message, { checked: false });
   }
-  return withVerdict({ ...vehicle, verification: 'pending', rejectReason: null }, verdict);
+  if (verdict.rejectReason) throw new Refusal('would_be_rejected', verdict.rejectReason);
 }
 
 /** Adding, editing and deleting vehicles. The toll program is asked before any lock is taken. */
 export function vehicleUseCases(context) {
-  const verify = (userId, pair) =>
-    throttle(context, {
+  const { store, newId } = context;
+
+  async function verify(userId, pair) {
+    const verdict = await throttle(context, {
       limits: verificationLimits(userId),
       attempt: () => askToll(context, pair),
-      failed: (verdict) => Boolean(verdict?.rejectReason),
+      failed: (answer) => Boolean(answer?.rejectReason),
+    });
+    return { pair, verdict, checked: Boolean(verdict) };
+  }
+
+  // A pair that is new to the user starts from pending, whatever the vehicle was before. Only a
+  // good pair meets the holder, so a guess never learns that a transponder is linked.
+  async function withNewPair(locked, vehicle, verdict, takeOver) {
+    const judged = withVerdict({ ...vehicle, ...UNCHECKED }, verdict);
+    if (isVerified(judged) && !(await claimTransponder(context, locked, judged, takeOver))) {
+      throw transponderHeld();
+    }
+    return judged;
+  }
+
+  async function withSamePair(locked, vehicle, verdict, takeOver) {
+    const judged = withVerdict(vehicle, verdict);
+    if (!verdict || !isVerified(judged)) return judged;
+    if (await claimTransponder(context, locked, judged, takeOver)) return judged;
+    return vehicle.released ? vehicle : rejected(vehicle, REJECT_REASONS.held);
+  }
+
+  // The toll account may change while the write is under way, so its verdict is then confirmed.
+  async function writeAndConfirm(caller, { id, request, prepare, save }) {
+    const saved = await writeOnce(context, caller, {
+      request,
+      record: { kind: 'vehicle', id },
+      prepare,
+      async apply(locked, answer) {
+        const vehicle = await save(locked, answer);
+        await locked.tx.insertRechecks(newId(), [{ transponderNumber: vehicle.transponderNumber }]);
+        return { ...vehicleToWire(vehicle), ...(!answer.checked && { checked: false }) };
+      },
+    });
+    if (saved.checked === false) return saved;
+    try {
+      await recheckTransponders(context, [saved.transponderNumber]);
+      const latest = (await store.findVehicles(caller.userId)).find((own) => own.id === saved.id);
+      return latest ? vehicleToWire(latest) : saved;
+    } catch (error) {
+      // The write stands, and its recheck is still due.
+      if (error.code === 'STORE_UNAVAILABLE') return saved;
+      throw error;
+    }
+  }
+
+  const rename = (caller, id, { nickname }) =>
+    writeOnce(context, caller, {
+      request: ['rename vehicle', id, nickname],
+      record: { kind: 'vehicle', id },
+      async apply({ tx, user }) {
+        const renamed = { ...ownVehicle(await tx.findVehicles(user.id), id), nickname };
+        await tx.updateVehicle(renamed);
+        return vehicleToWire(renamed);
+      },
     });
 
-  const inGarage = (userId, change) =>
-    asUser(context, userId, async (write) =>
-      change(write, await write.tx.findGarage(userId, write.now)),
+  async function editedVehicle(locked, id, { edits, takeOver, keepIfRejected }, answer) {
+    const { tx, user, now } = locked;
+    const { vehicles, declarations } = await tx.findVehiclesAndDeclarations(user.id, now);
+    const vehicle = ownVehicle(vehicles, id);
+    const edited = { ...vehicle, ...edits };
+    // Another phone may have changed the rest of the pair since the toll program was asked.
+    const verdict = samePair(edited, answer.pair) ? answer.verdict : null;
+    if (samePair(edited, vehicle)) return withSamePair(locked, edited, verdict, takeOver);
+
+    requireIdle(declarations, vehicle, now, 'Only its nickname can change until it ends.');
+    requireRoomFor(
+      edited,
+      vehicles.filter((other) => other !== vehicle),
     );
-
-  const editVehicle = (userId, id, edit) =>
-    inGarage(userId, async (write, garage) => {
-      const edited = await edit(ownVehicle(garage.vehicles, id), write, garage);
-      await write.tx.updateVehicle(edited);
-      return vehicleToWire(edited);
-    });
+    if (keepIfRejected && isVerified(vehicle)) requireGood(verdict);
+    return withNewPair(locked, edited, verdict, takeOver);
+  }
 
   return {
-    async addVehicle({ userId }, { nickname = null, ...pair }) {
-      const verdict = await verify(userId, pair);
-      return inGarage(userId, async (write, { vehicles }) => {
-        const draft = { id: context.newId(), userId, ...pair, nickname, createdAt: write.now };
-        const vehicle = await withNewPair(write, draft, vehicles, verdict);
-        await write.tx.insertVehicle(vehicle);
-        return vehicleToWire(vehicle);
+    listVehicles: async ({ userId }) => ({
+      vehicles: (await store.findVehicles(userId)).map(vehicleToWire),
+    }),
+
+    addVehicle(caller, { takeOver = false, ...sent }) {
+      const { userId } = caller;
+      const id = newId();
+      const details = { nickname: null, ...editsIn(sent) };
+      return writeAndConfirm(caller, {
+        id,
+        request: ['add vehicle', details, takeOver],
+        prepare: () => verify(userId, details),
+        async save(locked, { verdict }) {
+          requireRoomFor(details, await locked.tx.findVehicles(userId));
+          const draft = { id, userId, ...details, createdAt: locked.now };
+          const vehicle = await withNewPair(locked, draft, verdict, takeOver);
+          await locked.tx.insertVehicle(vehicle);
+          return vehicle;
+        },
       });
     },
 
     /** A new nickname alone is just saved. Anything else, no change included, verifies again. */
-    async changeVehicle({ userId, vehicles: known }, id, changes) {
-      if (Object.keys(changes).join() === 'nickname') {
-        return editVehicle(userId, id, (vehicle) => ({ ...vehicle, ...changes }));
-      }
-      const { transponderNumber, plate, plateState } = { ...ownVehicle(known, id), ...changes };
-      const pair = { transponderNumber, plate, plateState };
-      const verdict = await verify(userId, pair);
-      return editVehicle(userId, id, (vehicle, write, { vehicles, declarations }) => {
-        const edited = { ...vehicle, ...changes, ...pair };
-        if (samePair(vehicle, pair)) return reverified(write, edited, verdict);
-        requireIdle(
-          declarations,
-          vehicle,
-          write.now,
-          'Only its nickname can change until it ends.',
-        );
-        const others = vehicles.filter((other) => other !== vehicle);
-        return withNewPair(write, edited, others, verdict);
+    async changeVehicle(caller, id, { takeOver = false, keepIfRejected = false, ...sent }) {
+      if (!ID_PATTERN.test(id)) throw notFound('Vehicle');
+      const { userId } = caller;
+      const edits = editsIn(sent);
+      if (Object.keys(edits).join() === 'nickname' && !takeOver) return rename(caller, id, edits);
+      const change = { edits, takeOver, keepIfRejected };
+      return writeAndConfirm(caller, {
+        id,
+        request: ['change vehicle', id, change],
+        prepare: async () =>
+          verify(userId, { ...ownVehicle(await store.findVehicles(userId), id), ...edits }),
+        async save(locked, answer) {
+          const vehicle = await editedVehicle(locked, id, change, answer);
+          await locked.tx.updateVehicle(vehicle);
+          return vehicle;
+        },
       });
     },
 
-    removeVehicle: ({ userId }, id) =>
-      inGarage(userId, async ({ tx, now }, { vehicles, declarations }) => {
-        const vehicle = ownVehicle(vehicles, id);
-        requireIdle(declarations, vehicle, now, 'It can be deleted once that ends.');
-        await tx.deleteVehicle(id);
+    removeVehicle: (caller, id) =>
+      writeOnce(context, caller, {
+        request: ['remove vehicle', id],
+        async apply({ tx, user, now }) {
+          const { vehicles, declarations } = await tx.findVehiclesAndDeclarations(user.id, now);
+          requireIdle(
+            declarations,
+            ownVehicle(vehicles, id),
+            now,
+            'It can be deleted once that ends.',
+          );
+          await tx.deleteVehicle(id);
+        },
       }),
   };
 }

@@ -1,56 +1,83 @@
+// Asking the toll program about a vehicle, and keeping what is stored in step with its answer.
+import { tollFromTables } from '../tollTables.js';
 import { isVerified, REJECT_REASONS, samePair } from '../vehicle.js';
 
-/** A vehicle's fields once it is rejected. */
-export const rejection = (rejectReason) => ({ verification: 'rejected', rejectReason });
+const MAX_CORRECTIONS = 5;
+const BAD_STANDING = [REJECT_REASONS.closed, REJECT_REASONS.suspended];
 
-/** The toll program's verdict on a pair, or null if it cannot answer. */
-export const askToll = ({ toll }, { transponderNumber, plate, plateState }) =>
-  toll.checkPair({ transponderNumber, plate, plateState }).catch(() => null);
+/** The vehicle, rejected for this reason. */
+export const rejected = (vehicle, rejectReason) => ({
+  ...vehicle,
+  verification: 'rejected',
+  rejectReason,
+  accountNumber: null,
+});
+
+/**
+ * The toll program's verdict on a pair, or null if it cannot answer. While it cannot, a loaded
+ * account that is closed or suspended still counts, as a verdict that `isProvisional`.
+ */
+export async function askToll(context, { transponderNumber, plate, plateState }) {
+  const pair = { transponderNumber, plate, plateState };
+  try {
+    return await context.toll.checkPair(pair);
+  } catch {
+    const { rejectReason } = await tollFromTables(context).checkPair(pair);
+    return BAD_STANDING.includes(rejectReason) ? { rejectReason, isProvisional: true } : null;
+  }
+}
 
 /** The vehicle as a verdict leaves it. With no verdict, its last verification stands. */
 export function withVerdict(vehicle, verdict) {
   if (!verdict) return vehicle;
-  if (verdict.rejectReason) return { ...vehicle, ...rejection(verdict.rejectReason) };
-  return { ...vehicle, verification: 'verified', rejectReason: null };
+  if (verdict.rejectReason) return rejected(vehicle, verdict.rejectReason);
+  const { accountNumber } = verdict;
+  return {
+    ...vehicle,
+    verification: 'verified',
+    rejectReason: null,
+    accountNumber,
+    released: false,
+  };
 }
+
+// Two verdicts, or a verdict and a vehicle. Only a verified vehicle has an account number.
+const agree = (a, b) =>
+  a.rejectReason === b.rejectReason && (a.accountNumber ?? null) === (b.accountNumber ?? null);
+
+// Nobody asked for this check, so it displaces no holder and revives no released vehicle.
+const storeVerdict = ({ store, newId }, asked, verdict) =>
+  store.transaction(async (tx) => {
+    const { transponderNumber } = asked;
+    await tx.lockUser(asked.userId);
+    const sharing = await tx.findVehiclesByTransponders([transponderNumber]);
+    const vehicle = sharing.find(({ id }) => id === asked.id);
+    if (!vehicle || vehicle.released || !samePair(vehicle, asked)) return;
+    const isHeld =
+      !verdict.rejectReason && sharing.some((other) => other !== vehicle && isVerified(other));
+    await tx.updateVehicle(
+      isHeld ? rejected(vehicle, REJECT_REASONS.held) : withVerdict(vehicle, verdict),
+    );
+    if (verdict.isProvisional) await tx.insertRechecks(newId(), [{ transponderNumber }]);
+  });
 
 /**
- * Clears the way for `user` to have a transponder. Resolves to null if no other user holds it,
- * or if its toll account's owner has just taken it; otherwise to 'held' or 'in_use'.
+ * Stores a verdict if it is news. The toll account can change between an answer and its storing,
+ * so it asks again until the two match. Resolves to whether the toll program has had the last word.
  */
-export async function claimTransponder({ tx, user, now }, transponderNumber, verdict) {
-  const findHolder = async () =>
-    (await tx.findVehiclesByTransponder(transponderNumber)).find(
-      (vehicle) => isVerified(vehicle) && vehicle.userId !== user.id,
-    );
-  const seen = await findHolder();
-  if (!seen) return null;
-  if (!verdict?.accountNumber || verdict.accountNumber !== user.tollAccountNumber) return 'held';
-
-  // With the holder's lock, they cannot declare between this check and the takeover.
-  await tx.lockUser(seen.userId);
-  const holder = await findHolder();
-  if (holder?.id !== seen.id)
-    return claimTransponder({ tx, user, now }, transponderNumber, verdict);
-  if (await tx.findLiveCover(transponderNumber, now)) return 'in_use';
-  await tx.updateVehicle({ ...holder, ...rejection(REJECT_REASONS.held) });
-  return null;
+export async function followVerdict(context, vehicle, firstVerdict) {
+  let stored = vehicle;
+  let verdict = firstVerdict;
+  for (let count = 0; verdict && count < MAX_CORRECTIONS; count++) {
+    if (agree(stored, verdict)) return !verdict.isProvisional;
+    await storeVerdict(context, vehicle, verdict);
+    if (verdict.isProvisional) break;
+    stored = verdict;
+    verdict = await askToll(context, vehicle);
+  }
+  return false;
 }
 
-/** The vehicle after a fresh verdict on its unchanged pair. It cannot displace a holder. */
-export async function reverified(write, vehicle, verdict) {
-  const judged = withVerdict(vehicle, verdict);
-  const isHeld =
-    isVerified(judged) && (await claimTransponder(write, vehicle.transponderNumber, verdict));
-  return isHeld ? { ...vehicle, ...rejection(REJECT_REASONS.held) } : judged;
-}
-
-/** Stores a verdict that was asked for outside the lock, unless the vehicle has since changed. */
-export const recordVerdict = ({ store, clock }, asked, verdict) =>
-  store.transaction(async (tx) => {
-    const user = await tx.lockUser(asked.userId);
-    const listed = await tx.findVehiclesByTransponder(asked.transponderNumber);
-    const vehicle = listed.find(({ id }) => id === asked.id);
-    if (!vehicle || !samePair(vehicle, asked)) return;
-    await tx.updateVehicle(await reverified({ tx, user, now: clock.now() }, vehicle, verdict));
-  });
+/** Asks about a vehicle, and stores the answer if it is news. */
+export const checkVehicle = async (context, vehicle) =>
+  followVerdict(context, vehicle, await askToll(context, vehicle));

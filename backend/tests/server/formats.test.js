@@ -12,6 +12,11 @@ const fixture = (store, extension) =>
     'utf8',
   );
 
+const withoutReferences = (reply) => ({
+  ...reply,
+  declarations: reply.declarations.map(({ reference, ...rest }) => rest),
+});
+
 for (const [store, createDatabase] of Object.entries(STORES)) {
   test(`a first-format database opens whole on ${store}`, async (t) => {
     const database = await createDatabase();
@@ -25,8 +30,8 @@ for (const [store, createDatabase] of Object.entries(STORES)) {
     t.after(() => server.app.close().then(database.drop));
 
     const sam = server.commuterFor(known);
-    assert.deepEqual(await sam.home(), known.home);
-    assert.deepEqual(await sam.history(), known.history);
+    assert.deepEqual(withoutReferences(await sam.home()), known.home);
+    assert.deepEqual(withoutReferences(await sam.history()), known.history);
     assert.deepEqual(ok(await server.signIn(known.user.email)).user, known.user);
     const login = { username: known.tollLogin, password: PASSWORD };
     assert.deepEqual(

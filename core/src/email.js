@@ -1,0 +1,19 @@
+const INVISIBLE = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
+// What a mail program or a sentence puts around an address, outermost first.
+const WRAPPINGS = [
+  /^(.*?)[\s.,;:]+$/,
+  /^[^<>@]*<([^<>]*)>$/,
+  /^["'\u2018\u201c([](.*)["'\u2019\u201d)\]]$/,
+  /^mailto:(.*)$/,
+];
+
+/** The bare address in lower case, out of text such as `Sam <Sam@example.com>;`. */
+export const plainEmail = (typed) =>
+  WRAPPINGS.reduce(
+    (text, wrapping) => text.replace(wrapping, '$1').trim(),
+    typed.normalize('NFKC').replace(INVISIBLE, '').trim().toLowerCase(),
+  );
+
+/** Whether a plain email is one address, with nothing else around it. */
+export const isEmail = (text) =>
+  /^[^@]+@[^@.'/?]+(\.[^@.'/?]+)+$/.test(text) && !/[\s,;:<>()[\]"\\\u2018-\u201f]/.test(text);

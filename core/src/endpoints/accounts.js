@@ -1,0 +1,79 @@
+import * as request from '../requests.js';
+
+const evenIfEndedByThisWrite = (useCases, token, { headers }) =>
+  useCases.authenticateForWrite(token, headers['idempotency-key']);
+
+export const ACCOUNT_ENDPOINTS = [
+  {
+    name: 'register',
+    route: 'POST /auth/register',
+    summary: 'Create an account and sign in',
+    access: 'public',
+    input: { body: request.registration },
+    status: 201,
+    reply: 'session',
+    run: (useCases, { body }) => useCases.register(body),
+  },
+  {
+    name: 'signIn',
+    route: 'POST /auth/sign-in',
+    summary: 'Sign in with email and password',
+    access: 'public',
+    input: { body: request.passwordLogin },
+    reply: 'session',
+    run: (useCases, { body, ip }) => useCases.signIn(body, ip),
+  },
+  {
+    name: 'tollSignIn',
+    route: 'POST /auth/toll-sign-in',
+    summary: 'Sign in with a toll-website login',
+    access: 'public',
+    input: { body: request.tollLogin },
+    reply: 'session',
+    run: (useCases, { body, ip }) => useCases.tollSignIn(body, ip),
+  },
+  {
+    name: 'resetPassword',
+    route: 'POST /auth/reset-password',
+    summary: 'Set a forgotten password, with a toll-website login as proof',
+    access: 'public',
+    input: { body: request.passwordReset },
+    reply: 'session',
+    run: (useCases, { body, ip }) => useCases.resetPassword(body, ip),
+  },
+  {
+    name: 'signOut',
+    route: 'POST /auth/sign-out',
+    summary: 'End this token',
+    authenticate: evenIfEndedByThisWrite,
+    run: (useCases, { caller }) => useCases.signOut(caller),
+  },
+  {
+    name: 'signOutOthers',
+    route: 'POST /auth/sign-out-others',
+    summary: "End the caller's other tokens",
+    run: (useCases, { caller }) => useCases.signOutOthers(caller),
+  },
+  {
+    name: 'readAccount',
+    route: 'GET /account',
+    summary: 'The signed-in user',
+    reply: 'user',
+    run: (useCases, { caller }) => useCases.readAccount(caller),
+  },
+  {
+    name: 'changeAccount',
+    route: 'PATCH /account',
+    summary: 'Change name, phone, biometrics or password',
+    input: { body: request.accountChange },
+    reply: 'user',
+    run: (useCases, { caller, body }) => useCases.changeAccount(caller, body),
+  },
+  {
+    name: 'deleteAccount',
+    route: 'DELETE /account',
+    summary: 'Delete the account',
+    authenticate: evenIfEndedByThisWrite,
+    run: (useCases, { caller }) => useCases.deleteAccount(caller),
+  },
+];
