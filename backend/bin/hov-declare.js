@@ -1,11 +1,4 @@
 #!/usr/bin/env node
-import { readConfig, SettingsError } from '../src/config.js';
-import { serve } from '../src/server.js';
+import { main } from '../src/commands/index.js';
 
-try {
-  await serve(readConfig(process.env));
-} catch (error) {
-  const isExpected = error instanceof SettingsError || error.code !== undefined;
-  console.error('HOV Declare could not start.', isExpected ? error.message : error);
-  process.exit(1);
-}
+await main(process.argv.slice(2), process.env);
