@@ -41,14 +41,13 @@ const yesOrNo = bySchema(
     error: 'must be yes or no, true or false, or 1 or 0',
   }),
 );
-const email = bySchema(field.email);
 
-export const readAccountNumber = identifier(field.reference('Account number'));
+export const readAccountNumber = identifier(field.id('Account number'));
 export const readTransponderNumber = identifier(field.transponderNumber);
 export const readPlate = identifier(field.plate);
 export const readPlateState = bySchema(field.plateState);
 export const readName = bySchema(field.name);
-export const readEmail = (cell) => (cell.trim() === '' ? null : email(cell));
+export const readEmail = bySchema(field.optionalEmail);
 export const readFlag = (cell) => yesOrNo(unmarked(cell));
 
 /**

@@ -4,7 +4,7 @@ import { readCells, readTransponderNumber } from './cells.js';
 import { answerCrossings } from './crossings/answers.js';
 import { columnKey, openTable } from './csv/table.js';
 import { toCsv } from './csv/write.js';
-import { requireDatabase, withUseCases } from './database.js';
+import { requireDatabase, withService } from './database.js';
 import { createDateOrder } from './crossings/dateOrder.js';
 import { counted, problemOf, say, showProgress } from './report.js';
 import { timeReader } from './crossings/times.js';
@@ -67,7 +67,7 @@ export async function checkCrossings(config, file) {
     }
   }
 
-  await withUseCases(config, (useCases) =>
+  await withService(config, ({ useCases }) =>
     pipeline(answeredText(useCases), process.stdout, { end: false }),
   );
   const { rows, hov, problems } = tally;

@@ -22,13 +22,13 @@ export async function requireDatabase(database) {
   );
 }
 
-/** Runs `work` with the use cases, and closes the database after it. */
-export async function withUseCases(config, work) {
+/** Runs `work` with the service's `{ useCases, toll }`, and closes the database after it. */
+export async function withService(config, work) {
   const { openService } = await import('../service.js');
-  const { store, useCases } = await openService(config, { forCommand: true });
+  const service = await openService(config, undefined, { serving: false });
   try {
-    return await work(useCases);
+    return await work(service);
   } finally {
-    await store.close();
+    await service.close();
   }
 }

@@ -2,7 +2,7 @@ import { setTimeout as pause } from 'node:timers/promises';
 import { findListings, flagDamage } from './accounts/listings.js';
 import { planAccounts } from './accounts/plan.js';
 import { readAccountRows } from './accounts/rows.js';
-import { databaseExists, nameOf, withUseCases } from './database.js';
+import { databaseExists, nameOf, withService } from './database.js';
 import { counted, problemOf, say, showProgress } from './report.js';
 
 const ROWS_PER_BATCH = 500;
@@ -49,11 +49,20 @@ async function planAndReport(rows, listings) {
   return accounts;
 }
 
-async function importRows(useCases, rows, database, isDryRun) {
+async function importRows({ useCases, toll }, rows, database, isDryRun) {
   const listings = await findListings(useCases, rows);
   await flagDamage(useCases, rows, listings);
   const accounts = await planAndReport(rows, listings);
-  if (!isDryRun) await load(useCases, accounts, database);
+  if (isDryRun) return accounts;
+
+  let failures = 0;
+  toll.onFailure(() => failures++);
+  await load(useCases, accounts, database);
+  if (failures > 0) {
+    await say([
+      `The toll system did not answer ${counted(failures, 'check')} of commuters' vehicles. The server will ask again.`,
+    ]);
+  }
   return accounts;
 }
 
@@ -65,7 +74,7 @@ export async function importAccounts(config, file, { isDryRun }) {
   const accounts =
     isDryRun && !(await databaseExists(database))
       ? await planAndReport(rows, new Map())
-      : await withUseCases(config, (useCases) => importRows(useCases, rows, database, isDryRun));
+      : await withService(config, (service) => importRows(service, rows, database, isDryRun));
 
   const pairCount = accounts.reduce((sum, { transponders }) => sum + transponders.length, 0);
   const problemCount = rows.filter(({ problem }) => problem).length;

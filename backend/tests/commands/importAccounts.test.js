@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { existsSync } from 'node:fs';
+import { existsSync, writeFileSync } from 'node:fs';
 import { describe, test } from 'node:test';
 import { setTimeout as pause } from 'node:timers/promises';
 import { STORES } from '../support/databases.js';
@@ -31,6 +31,7 @@ async function officeFor(t, createDatabase) {
     startCommand(settings, 'import-accounts', file, ...options);
   const importFile = (...args) => outcomeOf(startImport(...args));
   return {
+    settings,
     start,
     select,
     startImport,
@@ -127,6 +128,28 @@ for (const [store, createDatabase] of Object.entries(STORES)) {
       ok(await server.anyone('POST /auth/toll-sign-in', { ...login, acceptTerms: true }));
     });
 
+    test('says so when the toll system fails, and loads the accounts all the same', async (t) => {
+      const office = await officeFor(t, createDatabase);
+      const sam = await (await office.start()).commuter();
+      const TOLL_MODULE = `${newPath()}.mjs`;
+      writeFileSync(
+        TOLL_MODULE,
+        `const fail = async () => { throw new Error('down'); };
+         setInterval(() => {}, 1000);
+         export const createTollProgram = () => ({ checkPair: fail, checkLogin: fail });`,
+      );
+      const { transponderNumber } = sam.van;
+      const file = fileOf([ACCOUNTS_HEADER, row('A', transponderNumber)]);
+      const { code, stderr } = await run(
+        { ...office.settings, TOLL_MODULE },
+        'import-accounts',
+        file,
+      );
+      assert.equal(code, 0);
+      assert.match(stderr, /toll system did not answer 1 check/);
+      assert.deepEqual(await office.listed(), [`A ${transponderNumber} CAR1`]);
+    });
+
     test('a bad row leaves its transponder as it was, and the rest go on', async (t) => {
       const office = await officeFor(t, createDatabase);
       const [LONG, ROUND] = ['1234567890123456', '123456789012'];
@@ -171,7 +194,7 @@ for (const [store, createDatabase] of Object.entries(STORES)) {
         if (!keepsFour) {
           await office.select(
             `insert into toll_transponders (transponder_number, account_number, plate, plate_state)
-             values ('${FOUR}', 'B', 'CAR1', 'NC') returning plate`,
+             values ('${FOUR}', 'B', 'CAR1', 'NC')`,
           );
         }
       }

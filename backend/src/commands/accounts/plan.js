@@ -51,7 +51,7 @@ function accountOf(accountNumber, group) {
   }
   const { name, email, active, good_standing: goodStanding } = good[0].values;
   const transponders = [...pairs.values()];
-  const body = { name, email: email ?? undefined, active, goodStanding, transponders };
+  const body = { name, email, active, goodStanding, transponders };
   const { data, error } = tollAccount.safeParse(body);
   if (!error) return { accountNumber, ...data };
   for (const row of good) row.problem = `account ${accountNumber}: ${error.issues[0].message}`;

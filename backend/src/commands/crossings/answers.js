@@ -19,7 +19,7 @@ async function findOriginals(useCases, numbers) {
   const known = new Set(await useCases.findKnownTransponders(suspects));
   const unknown = suspects.filter((number) => !known.has(number));
   const padded = await useCases.findKnownTransponders(unknown.flatMap(paddedForms));
-  const originals = new Map([...padded].map((original) => [original.replace(/^0+/, ''), original]));
+  const originals = new Map(padded.map((original) => [original.replace(/^0+/, ''), original]));
   for (const number of unknown.filter((one) => !originals.has(one) && roundedRange(one))) {
     originals.set(number, await findRoundedFrom(useCases, number));
   }
