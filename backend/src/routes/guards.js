@@ -3,6 +3,7 @@ import rateLimit from '@fastify/rate-limit';
 import { bearerToken, identifyCaller } from '@hov-declare/core/endpoints';
 import { MINUTE } from '@hov-declare/core/limits';
 import { Refusal } from '@hov-declare/core/refusal';
+import { Mutex } from 'async-mutex';
 import { sameSecret } from '../secrets.js';
 import { networkOf } from './addresses.js';
 
@@ -44,19 +45,24 @@ function userGuard(api, useCases, max) {
 function backOfficeGuard(api, key) {
   const countGuess = api.createRateLimit({ max: WRONG_KEYS_PER_MINUTE });
   const proven = new Set();
-  return async (request, reply) => {
-    const isRight = Boolean(key) && sameSecret(tokenOf(request), key);
-    const network = byNetwork(request);
+  // Guesses take turns, so that a first burst with the right key counts as one.
+  const turn = new Mutex();
+
+  async function judge(request, reply, isRight, network) {
     if (isRight && proven.has(network)) return;
     const guesses = await countGuess(request);
-    if (isRight && !guesses.isExceeded) proven.add(network);
-    if (isRight && proven.has(network)) return;
     if (guesses.isExceeded) throw tooMany(reply, guesses);
+    if (isRight) return void proven.add(network);
     request.log.warn(
       { route: request.routeOptions.url, triesLeft: guesses.remaining },
       'wrong back-office key',
     );
     throw new Refusal('wrong_credentials', 'The back-office key is missing or wrong.');
+  }
+
+  return async (request, reply) => {
+    const isRight = Boolean(key) && sameSecret(tokenOf(request), key);
+    await turn.runExclusive(() => judge(request, reply, isRight, byNetwork(request)));
   };
 }
 

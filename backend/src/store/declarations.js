@@ -1,5 +1,16 @@
 import { liveUntil } from '@hov-declare/core/declaration';
-import { DECLARATION_COLUMNS, toDeclaration } from './rows.js';
+import { DECLARATION_COLUMNS, jsonRows, toDeclaration, toJsonRows } from './rows.js';
+
+const COVER = {
+  declarationId: 'text',
+  vehicleId: 'text',
+  transponderNumber: 'text',
+  plate: 'text',
+  plateState: 'text',
+  accountNumber: 'text',
+  startAt: 'bigint',
+  liveUntil: 'bigint',
+};
 
 const toRow = (declaration) => ({
   ...declaration,
@@ -11,8 +22,16 @@ const toRow = (declaration) => ({
 const toFirst = ([row]) => row && toDeclaration(row);
 
 /** Declarations one at a time. Each is written with its `cover`: a row per declared vehicle. */
-export function declarationQueries({ db, prepared }) {
+export function declarationQueries(tools) {
+  const { db, prepared, dialect } = tools;
   const declarations = () => db.selectFrom('declarations').select(DECLARATION_COLUMNS);
+
+  async function writeBoth(name, values, first, second) {
+    for (const [step, build] of dialect.statementsFor(first, second).entries()) {
+      await prepared(`${name}${step}`, values, ($) => build(db, $));
+    }
+  }
+
   return {
     findDeclaration: (id) =>
       prepared('findDeclaration', { id }, ($) => declarations().where('id', '=', $.id)).then(
@@ -31,32 +50,40 @@ export function declarationQueries({ db, prepared }) {
         .then((rows) => rows.map(toDeclaration)),
 
     /** `vehicles` are the user's own records, which know their toll accounts. */
-    async insertDeclaration(declaration, vehicles) {
+    insertDeclaration(declaration, vehicles) {
       const row = toRow(declaration);
-      await prepared('insertDeclaration', row, ($) => db.insertInto('declarations').values($));
-      for (const { id: vehicleId, ...pair } of declaration.vehicles) {
-        const { accountNumber } = vehicles.find(({ id }) => id === vehicleId);
-        const span = { startAt: row.startAt, liveUntil: row.liveUntil };
-        const cover = { declarationId: row.id, vehicleId, accountNumber, ...pair, ...span };
-        await prepared('insertCover', cover, ($) => db.insertInto('cover').values($));
-      }
+      const covers = declaration.vehicles.map(({ id: vehicleId, ...pair }) => ({
+        declarationId: row.id,
+        vehicleId,
+        ...pair,
+        accountNumber: vehicles.find(({ id }) => id === vehicleId).accountNumber,
+        startAt: row.startAt,
+        liveUntil: row.liveUntil,
+      }));
+      return writeBoth(
+        'insertDeclaration',
+        { ...row, covers: toJsonRows(covers, COVER) },
+        (query, { covers, ...columns }) => query.insertInto('declarations').values(columns),
+        (query, $) =>
+          query
+            .insertInto('cover')
+            .columns(Object.keys(COVER))
+            .expression(jsonRows(tools, $.covers, COVER)),
+      );
     },
 
-    async updateDeclaration(declaration) {
-      const row = toRow(declaration);
-      await prepared(
+    updateDeclaration: (declaration) =>
+      writeBoth(
         'updateDeclaration',
-        row,
-        ({ id, endAt, cancelledAt, extensions, liveUntil }) =>
-          db
+        toRow(declaration),
+        (query, { id, endAt, cancelledAt, extensions, liveUntil }) =>
+          query
             .updateTable('declarations')
             .set({ endAt, cancelledAt, extensions, liveUntil })
             .where('id', '=', id),
-      );
-      await prepared('updateCover', row, ({ id, liveUntil }) =>
-        db.updateTable('cover').set({ liveUntil }).where('declarationId', '=', id),
-      );
-    },
+        (query, { id, liveUntil }) =>
+          query.updateTable('cover').set({ liveUntil }).where('declarationId', '=', id),
+      ),
 
     async retainStartedDeclarations(userId, retainedAt) {
       await db

@@ -18,6 +18,14 @@ const DIALECT = {
   jsonElements: sql`jsonb_array_elements`,
   isOneOf: (column, values) => sql`${sql.ref(column)} = any(${values})`,
   locking: (query) => query.forNoKeyUpdate(),
+  // One statement, and so one round trip, makes both writes.
+  statementsFor: (first, second) => [
+    (db, $) =>
+      second(
+        db.with('first', (inner) => first(inner, $)),
+        $,
+      ),
+  ],
 };
 
 function createPool(options) {
@@ -35,7 +43,8 @@ function clientForKysely(client, statementNames) {
     async query(text, values) {
       if (outage) throw outage;
       try {
-        return await client.query({ name: statementNames.get(text), text, values });
+        const name = statementNames.get(text);
+        return await client.query(name ? { name, text } : text, values);
       } catch (error) {
         if (isOutage(error)) outage = new StoreUnavailable(error);
         throw outage ?? error;

@@ -18,6 +18,7 @@ const DIALECT = {
     sql`${sql.ref(column)} in (select value from json_each(${JSON.stringify(values)}))`,
   // A transaction holds the one write lock from its start.
   locking: (query) => query,
+  statementsFor: (first, second) => [first, second],
 };
 
 function reportingOutages(action) {

@@ -1,9 +1,12 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
+import { DAY } from '@hov-declare/core/limits';
+import { toIso } from '@hov-declare/core/wire';
 import { STORES } from '../support/databases.js';
 import { fleetFor } from '../support/instances.js';
 import { REAL_SETTINGS } from '../support/targets.js';
-import { ok } from '../support/world.js';
+import { ok, PASSWORD } from '../support/world.js';
 
 const ROUNDS = 10;
 const outcomes = (replies) =>
@@ -45,6 +48,82 @@ for (const [store, createDatabase] of Object.entries(STORES)) {
       assert.equal(new Set(declarations.map(({ id }) => id)).size, 1);
       await race(6, (turn) => via(turn, sam).extend(declarations[0], 60, { key: 'b' }).then(ok));
       assert.equal((await sam.read(declarations[0])).extensions.length, 1);
+    });
+
+    await repeat('a write and its settling agree on whether it happened', async () => {
+      const sam = await first.commuter();
+      const [reply, { applied }] = await Promise.all([
+        via(1, sam).declare(sam.van, {}, { key: 'a' }),
+        via(2, sam).settle('a'),
+      ]);
+      assert.deepEqual(outcomes([reply]), [applied ? 'ok' : 'write_settled']);
+      assert.equal((await sam.home()).declarations.length, Number(applied));
+
+      const [deletion, settled] = await Promise.all([
+        via(1, sam).call('DELETE /account', undefined, { key: 'b' }),
+        via(2, sam).settle('b'),
+      ]);
+      assert.deepEqual(outcomes([deletion]), [settled.applied ? 'ok' : 'write_settled']);
+    });
+
+    await repeat('copies of one password change all succeed', async () => {
+      const sam = await first.register();
+      const change = { currentPassword: PASSWORD, newPassword: 'a new password' };
+      const replies = await race(3, (turn) =>
+        via(turn, sam).call('PATCH /account', change, { key: 'a' }),
+      );
+      assert.deepEqual(outcomes(replies), times(3, 'ok'));
+    });
+
+    await repeat('of racing changes of time, one wins', async () => {
+      const sam = await first.commuter();
+      const { id: replaces } = ok(await sam.declare(sam.van, { startAt: toIso(Date.now() + DAY) }));
+      const replies = await race(4, (turn) => via(turn, sam).declare(sam.van, { replaces }));
+      assert.deepEqual(outcomes(replies), [...times(3, 'not_replaceable'), 'ok']);
+      assert.equal((await sam.home()).declarations.length, 1);
+    });
+
+    await repeat('a change of time that loses to a cancel books nothing', async () => {
+      const sam = await first.commuter();
+      const booked = ok(await sam.declare(sam.van, { startAt: toIso(Date.now() + DAY) }));
+      const [moved, cancelled] = await Promise.all([
+        via(1, sam).declare(sam.van, { replaces: booked.id }),
+        via(2, sam).cancel(booked),
+      ]);
+      assert.equal(ok(cancelled).status, 'cancelled');
+      assert.match(outcomes([moved]).join(), /^(ok|not_replaceable)$/);
+      assert.deepEqual((await sam.home()).declarations, moved.status === 201 ? [moved.body] : []);
+    });
+
+    await repeat(
+      'a vehicle that is added as its account is reinstated ends up verified',
+      async () => {
+        const [account, sam] = [await first.tollAccount(4), await first.register()];
+        await account.load({ goodStanding: false });
+        await Promise.all([
+          account.load(),
+          race(4, (turn) => via(turn, sam).add(account.pairs[turn])),
+        ]);
+        assert.deepEqual(
+          (await sam.home()).vehicles.map(({ verification }) => verification),
+          times(4, 'verified'),
+        );
+      },
+    );
+
+    await repeat('racing loads of one username give it to one account', async () => {
+      const username = randomUUID();
+      const account = {
+        active: true,
+        goodStanding: true,
+        name: 'Alex Chen',
+        transponders: [],
+        webLogin: { username, password: PASSWORD },
+      };
+      const replies = await race(4, (turn) =>
+        instances[turn].office(`PUT /back-office/accounts/${username}-${turn}`, account),
+      );
+      assert.deepEqual(outcomes(replies), ['ok', ...times(3, 'username_taken')]);
     });
 
     await repeat('racing adds never give a sixth vehicle', async () => {

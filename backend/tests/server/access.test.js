@@ -80,6 +80,18 @@ onEachStore('access', (world) => {
     for (const secret of [sam.token, PASSWORD]) assert.ok(!JSON.stringify(row).includes(secret));
   });
 
+  test('what is stored for a password change cannot be matched to a guess', async () => {
+    const change = { currentPassword: PASSWORD, newPassword: 'a new password' };
+    for (const sam of [await world.register(), await world.register()]) {
+      ok(await sam.call('PATCH /account', change, { key: 'password' }));
+    }
+    const rows = await world.database.select(
+      "select * from idempotency_keys where key = 'password'",
+    );
+    assert.equal(new Set(rows.map(({ fingerprint }) => fingerprint)).size, 2);
+    for (const secret of Object.values(change)) assert.ok(!JSON.stringify(rows).includes(secret));
+  });
+
   test('a deleted account leaves no personal detail in any table', async () => {
     const sam = await world.commuter();
     ok(await sam.declare(sam.van, {}, { key: 'one' }));

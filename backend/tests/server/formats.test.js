@@ -1,16 +1,9 @@
 import assert from 'node:assert/strict';
-import { readFileSync } from 'node:fs';
-import { test } from 'node:test';
-import Database from 'better-sqlite3';
+import { describe, test } from 'node:test';
 import { STORES } from '../support/databases.js';
+import { writeFixture } from '../support/fixtures.js';
 import { injectable, REAL_SETTINGS } from '../support/targets.js';
-import { at, ok, PASSWORD } from '../support/world.js';
-
-const fixture = (store, extension) =>
-  readFileSync(
-    new URL(`../fixtures/first-format.${store.toLowerCase()}.${extension}`, import.meta.url),
-    'utf8',
-  );
+import { at, ok, PASSWORD, refused } from '../support/world.js';
 
 const withoutReferences = (reply) => ({
   ...reply,
@@ -18,34 +11,110 @@ const withoutReferences = (reply) => ({
 });
 
 for (const [store, createDatabase] of Object.entries(STORES)) {
-  test(`a first-format database opens whole on ${store}`, async (t) => {
-    const database = await createDatabase();
-    if (database.file) {
-      new Database(database.file('hov-declare')).exec(fixture(store, 'sql')).close();
-    } else await database.select(fixture(store, 'sql'));
-    // What the release that wrote the fixture answered at this instant.
-    const known = JSON.parse(fixture(store, 'json'));
-    t.mock.method(Date, 'now', () => Date.parse(known.home.asOf));
-    const server = await injectable({ ...REAL_SETTINGS, ...database.settings });
-    t.after(() => server.app.close().then(database.drop));
+  describe(`stored formats on ${store}`, () => {
+    // `known` is what the release that wrote the fixture answered, at the instant of its Home.
+    async function open(t, format, ...statements) {
+      const database = await createDatabase();
+      const known = await writeFixture(database, format);
+      for (const text of statements) await database.select(text, 'hov-declare');
+      t.mock.method(Date, 'now', () => Date.parse(known.home.asOf));
+      const server = await injectable({ ...REAL_SETTINGS, ...database.settings });
+      t.after(() => server.app.close().then(database.drop));
+      return { database, known, server, sam: server.commuterFor(known) };
+    }
 
-    const sam = server.commuterFor(known);
-    assert.deepEqual(withoutReferences(await sam.home()), known.home);
-    assert.deepEqual(withoutReferences(await sam.history()), known.history);
-    assert.deepEqual(ok(await server.signIn(known.user.email)).user, known.user);
-    const login = { username: known.tollLogin, password: PASSWORD };
-    assert.deepEqual(
-      ok(await server.anyone('POST /auth/toll-sign-in', login)).user,
-      known.tollUser,
-    );
+    for (const [format, asItWas] of [
+      ['first-format', withoutReferences],
+      ['second-format', (reply) => reply],
+    ]) {
+      test(`a ${format} database opens whole`, async (t) => {
+        const { known, server, sam } = await open(t, format);
+        assert.deepEqual(asItWas(await sam.home()), known.home);
+        assert.deepEqual(asItWas(await sam.history()), known.history);
+        assert.deepEqual(ok(await server.signIn(known.user.email)).user, known.user);
+        const login = { username: known.tollLogin, password: PASSWORD };
+        assert.deepEqual(
+          ok(await server.anyone('POST /auth/toll-sign-in', login)).user,
+          known.tollUser,
+        );
 
-    const [van] = known.home.vehicles;
-    const replayed = ok(await sam.declare(van, {}, { key: 'first-key' }));
-    assert.equal(replayed.id, known.keyedId);
-    assert.equal(ok(await sam.extend(replayed, 15)).endAt, at('09:30'));
-    assert.deepEqual(await server.coverage(known.retained, at('05:30')), {
-      hov: true,
-      declarationId: known.retained.id,
+        const [van] = known.home.vehicles;
+        const replayed = ok(await sam.declare(van, {}, { key: 'first-key' }));
+        assert.equal(replayed.id, known.keyedId);
+        assert.deepEqual(await sam.settle('first-key'), { applied: true });
+        assert.equal(ok(await sam.extend(replayed, 15)).endAt, at('09:30'));
+        assert.deepEqual(await server.coverage(known.retained, at('05:30')), {
+          hov: true,
+          declarationId: known.retained.id,
+        });
+      });
+    }
+
+    test('settled keys and receipts are kept in the second format', async (t) => {
+      const { known, server, sam } = await open(t, 'second-format');
+      refused(await sam.call('PATCH /account', {}, { key: 'settled-key' }), 409, 'write_settled');
+      assert.deepEqual(
+        await server.commuterFor({ token: known.endedToken }).settle('sign-out-key'),
+        { applied: true },
+      );
+    });
+
+    test('first-format declarations can be looked up by reference, plate and account', async (t) => {
+      const { database, known, server, sam } = await open(t, 'first-format');
+      const [van] = known.home.vehicles;
+      const declaration = await sam.read({ id: known.keyedId });
+      assert.deepEqual(
+        ok(await server.office(`GET /back-office/declarations/${declaration.reference}`)),
+        declaration,
+      );
+      const [{ account_number: accountNumber }] = await database.select(
+        `select account_number from toll_transponders where transponder_number = '${van.transponderNumber}'`,
+        'hov-declare',
+      );
+      for (const query of [{ plate: van.plate, plateState: van.plateState }, { accountNumber }]) {
+        const { declarations } = ok(
+          await server.office('GET /back-office/declarations', undefined, { query }),
+        );
+        assert.ok(declarations.some(({ id }) => id === declaration.id));
+      }
+    });
+
+    test('every old declaration gets a reference of its own, past one batch', async (t) => {
+      const { database } = await open(
+        t,
+        'first-format',
+        `with recursive counted(n) as (select 1 union all select n + 1 from counted where n < 10500)
+         insert into declarations select 'old-' || n, null, '[]', 3, 'now', 0, 0, 1, null, '[]', 1, null from counted`,
+      );
+      const rows = await database.select('select reference from declarations', 'hov-declare');
+      assert.equal(
+        new Set(rows.map(({ reference }) => reference).filter(Boolean)).size,
+        rows.length,
+      );
+    });
+
+    test('an email that was stored with stray characters signs in as typed, and plain if that is free', async (t) => {
+      const copyOfSam = (
+        id,
+        email,
+      ) => `insert into users select '${id}', '${email}', name, phone, password_hash, null, 0, 0, 0
+        from users where email = 'commuter4@example.com'`;
+      const { known, server } = await open(
+        t,
+        'first-format',
+        copyOfSam('pasted', 'a\u200bb@example.com;'),
+        copyOfSam('twin', '<commuter4@example.com>'),
+        copyOfSam('odd', 'a;b@example.com'),
+      );
+      for (const [typed, id] of [
+        ['a\u200bb@example.com;', 'pasted'],
+        ['ab@example.com', 'pasted'],
+        ['<commuter4@example.com>', 'twin'],
+        ['commuter4@example.com', known.user.id],
+        ['a;b@example.com', 'odd'],
+      ]) {
+        assert.equal(ok(await server.signIn(typed)).user.id, id);
+      }
     });
   });
 }

@@ -3,7 +3,7 @@ import { describe, test } from 'node:test';
 import { SAMPLE_COMMUTER } from '@hov-declare/core/demo/samples';
 import { readConfig } from '../../src/config.js';
 import { STORES } from '../support/databases.js';
-import { DEMO_SETTINGS, injectable, REAL_SETTINGS } from '../support/targets.js';
+import { DEMO_SETTINGS, REAL_SETTINGS, serverFor } from '../support/targets.js';
 import { newPair, ok, refused } from '../support/world.js';
 
 test('every faulty setting is named', () => {
@@ -27,12 +27,7 @@ test('the demo stays on loopback unless it is meant for a phone', () => {
 
 for (const [store, createDatabase] of Object.entries(STORES)) {
   describe(`settings on ${store}`, () => {
-    async function serverWith(t, settings, createToll) {
-      const database = await createDatabase();
-      const server = await injectable({ ...settings, ...database.settings }, createToll);
-      t.after(() => server.app.close().then(database.drop));
-      return server;
-    }
+    const serverWith = (t, ...rest) => serverFor(t, createDatabase, ...rest);
     const fromProxy = (server, address) =>
       server.app.inject({ url: '/time', headers: { 'x-forwarded-for': address } });
 
@@ -63,6 +58,17 @@ for (const [store, createDatabase] of Object.entries(STORES)) {
         assert.equal(headers['cache-control'], 'no-store');
         assert.equal(headers['access-control-allow-origin'], undefined);
       }
+    });
+
+    test('OpenAPI names its server and each operation', async (t) => {
+      const { servers, paths } = ok(
+        await (await serverWith(t, DEMO_SETTINGS)).anyone('GET /openapi.json'),
+      );
+      const ids = Object.values(paths)
+        .flatMap(Object.values)
+        .map(({ operationId }) => operationId);
+      assert.equal(new Set(ids.filter(Boolean)).size, ids.length);
+      assert.equal(servers[0].url, '/');
     });
 
     test('CORS_ORIGINS opens the API to the origins listed', async (t) => {

@@ -30,7 +30,8 @@ function freshSqlite() {
     settings: { DATA_DIR },
     file,
     select,
-    tables: () => select("select name from sqlite_schema where type = 'table'").then(namesOf),
+    tables: (name) =>
+      select("select name from sqlite_schema where type = 'table'", name).then(namesOf),
     drop: async () => rmSync(DATA_DIR, { recursive: true, force: true }),
   };
 }

@@ -35,6 +35,14 @@ export async function injectable(settings, createToll) {
   return { app, send, ...createWorld(send) };
 }
 
+/** An `injectable` server on an empty `database`. Both are gone when test `t` ends. */
+export async function serverFor(t, createDatabase, settings, createToll) {
+  const database = await createDatabase();
+  const server = await injectable({ ...settings, ...database.settings }, createToll);
+  t.after(() => server.app.close().then(database.drop));
+  return { ...server, database };
+}
+
 // Fills `world` before the suite's tests run. Each test starts at 08:00 with the toll program up.
 function suiteOver(name, open, defineTests) {
   describe(name, () => {
