@@ -38,7 +38,9 @@ export async function buildApp(config, service) {
     trustProxy: config.trustProxy,
     // Requests that arrive on an open connection during a drain are answered, not refused.
     return503OnClosing: false,
-    frameworkErrors: (error, request, reply) => sendError(error, request, stamp(reply)),
+    // An address that cannot be read is refused before any hook, helmet's too.
+    frameworkErrors: (error, request, reply) =>
+      sendError(error, request, stamp(reply).header('x-content-type-options', 'nosniff')),
     clientErrorHandler(error, socket) {
       if (socket.writable) socket.write(rawError(error, serverTime()));
       socket.destroy();

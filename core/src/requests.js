@@ -183,6 +183,10 @@ export const declarationSearch = record({
 }).check(
   needsWithoutFilter('from'),
   needsWithoutFilter('to'),
+  z.refine(({ plate, plateState }) => plate || !plateState, {
+    error: 'plateState needs a plate',
+    path: ['plate'],
+  }),
   z.refine(({ from, to }) => !(to < from), { error: 'to is before from', path: ['to'] }),
 );
 

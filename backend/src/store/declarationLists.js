@@ -32,6 +32,13 @@ const toDeclarations = (rows) => rows.map(toDeclaration);
 export function declarationListQueries({ db }) {
   const declarations = () => db.selectFrom('declarations').select(DECLARATION_COLUMNS);
 
+  // Counted per declaration, since a plain `exists` would be planned from the plate's whole history.
+  const countOfVehicles = (filters) =>
+    db
+      .selectFrom('cover')
+      .select(({ fn }) => fn.countAll().filterWhere(coverFits(filters)).as('count'))
+      .whereRef('declarationId', '=', 'declarations.id');
+
   function inWindow(query, [start], { from, to, includeCancelled, cursor }) {
     // Nothing lasts over 12 hours, which bounds how early a start can matter.
     const earliest = Math.max(from - MAX_TRIP_MINUTES * MINUTE, cursor?.startAt ?? 0);
@@ -51,16 +58,7 @@ export function declarationListQueries({ db }) {
       const history = declarations()
         .where('userId', '=', userId)
         .where('liveUntil', '<=', now)
-        .$if(filters.length > 0, (query) =>
-          query.where(({ exists, selectFrom }) =>
-            exists(
-              selectFrom('cover')
-                .select('vehicleId')
-                .whereRef('declarationId', '=', 'declarations.id')
-                .where(coverFits(filters)),
-            ),
-          ),
-        )
+        .$if(filters.length > 0, (query) => query.where(countOfVehicles(filters), '>', 0))
         .$if(Boolean(window), (query) =>
           query.where('startAt', '>=', window.from).where('startAt', '<', window.to),
         );

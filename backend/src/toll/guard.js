@@ -1,6 +1,7 @@
 import * as field from '@hov-declare/core/fields';
 import { Refusal } from '@hov-declare/core/refusal';
 import * as z from 'zod/mini';
+import { StoreUnavailable } from '../store/unavailable.js';
 
 // Well inside the app's 10 s timeout, so a silent toll system cannot hold up a declaration.
 const DEADLINE_MS = 3000;
@@ -41,10 +42,9 @@ async function checkedAnswer(toll, call, input) {
     if (!success) throw new TollFailure('answer of the wrong shape');
     return data;
   } catch (error) {
-    // A refusal is this server's own, such as a full hashing queue.
-    throw error instanceof TollFailure || error instanceof Refusal
-      ? error
-      : new TollFailure('threw', error);
+    // These are the server's own trouble: a full hashing queue, or its database.
+    if (error instanceof Refusal || error instanceof StoreUnavailable) throw error;
+    throw error instanceof TollFailure ? error : new TollFailure('threw', error);
   } finally {
     clearTimeout(timer);
   }

@@ -96,21 +96,21 @@ for (const [store, createDatabase] of Object.entries(STORES)) {
     test('an email that was stored with stray characters signs in as typed, and plain if that is free', async (t) => {
       const copyOfSam = (
         id,
-        email,
-      ) => `insert into users select '${id}', '${email}', name, phone, password_hash, null, 0, 0, 0
-        from users where email = 'commuter4@example.com'`;
+        emailSql,
+      ) => `insert into users select '${id}', ${emailSql}, name, phone, password_hash, null, 0, 0, 0
+        from users where password_hash is not null and created_at > 0`;
       const { known, server } = await open(
         t,
         'first-format',
-        copyOfSam('pasted', 'a\u200bb@example.com;'),
-        copyOfSam('twin', '<commuter4@example.com>'),
-        copyOfSam('odd', 'a;b@example.com'),
+        copyOfSam('pasted', "'a\u200bb@example.com;'"),
+        copyOfSam('twin', "'<' || email || '>'"),
+        copyOfSam('odd', "'a;b@example.com'"),
       );
       for (const [typed, id] of [
         ['a\u200bb@example.com;', 'pasted'],
         ['ab@example.com', 'pasted'],
-        ['<commuter4@example.com>', 'twin'],
-        ['commuter4@example.com', known.user.id],
+        [`<${known.user.email}>`, 'twin'],
+        [known.user.email, known.user.id],
         ['a;b@example.com', 'odd'],
       ]) {
         assert.equal(ok(await server.signIn(typed)).user.id, id);
