@@ -10,6 +10,7 @@ const APP_LAYERS = [
   'hooks',
   'context',
   'services',
+  'stores',
   'utils',
   'styles',
   'i18n',
@@ -38,7 +39,16 @@ const HERMES_TRAPS = [
 ];
 
 export default [
-  { ignores: ['**/dist/', '**/.cache/', '**/.expo/', 'test-results/'] },
+  {
+    ignores: [
+      '**/dist/',
+      '**/.cache/',
+      '**/.expo/',
+      'test-results/',
+      'frontend/ios/',
+      'frontend/android/',
+    ],
+  },
   js.configs.recommended,
   ...expo,
   {

@@ -33,7 +33,7 @@ test('check 1: registering opens Add Vehicle, and Home shows the empty state', a
     State: 'nc',
   });
   await phone.tap('Save');
-  await expect(phone.card(pair)).toContainText('HOV off · tolls apply');
+  await expect(phone.card(pair)).toContainText(/HOV off.*Tolls apply/);
 });
 
 test('check 2: a sixth vehicle is blocked', async ({ phone, server }) => {
@@ -66,7 +66,7 @@ test('check 3: three taps give PENDING, then HOV ON at 08:15 until 10:15', async
   await expect(card).toContainText(/PENDING.*15:00.*Starts 8:15 AM/);
   await phone.passTo(at('08:14:59'));
   await expect(card).toContainText(/PENDING.*00:01/);
-  await phone.page.clock.runFor(1000);
+  await phone.passTo(at('08:15'));
   await expect(card).toContainText(/HOV ON.*2:00:00.*Ends 10:15 AM EST/);
 });
 
@@ -114,7 +114,7 @@ test('check 7: at 10:05 it is too late to extend', async ({ phone, openOnDeclara
   await expect(phone.sheet).toContainText('Too late to extend');
   await expect(phone.button('Confirm')).toBeDisabled();
   await phone.tap('Not now');
-  await expect(card).toContainText('Too late to extend. Tolls apply from 10:15 AM.');
+  await expect(card).toContainText(/Too late to extend.*Tolls apply from 10:15 AM/);
   await expect(phone.button('Extend')).toBeDisabled();
 });
 
@@ -132,10 +132,10 @@ test('check 8: a cancelled scheduled declaration appears in History', async ({
   await phone.fill({ Start: '2027-01-06T10:00' });
   await phone.attest();
   await phone.tap('Confirm');
-  await expect(phone.card(sam.van)).toContainText(/SCHEDULED\s*Starts today, 10:00 AM EST/);
+  await expect(phone.card(sam.van)).toContainText(/SCHEDULED.*Today.*10:00 AM – 12:00 PM EST/);
   await phone.tap('Cancel');
   await expect(phone.sheet).toContainText('HOV will not start.');
-  await phone.tap('Confirm');
+  await phone.tap('Cancel HOV');
   await expect(phone.card(sam.van)).toContainText('HOV off');
   await phone.openTab('History');
   await page.getByRole('link', { name: /10:00 AM to 12:00 PM EST.*Cancelled/ }).click();
@@ -148,13 +148,13 @@ test('check 9: cancelling at 09:00 counts down to 09:15', async ({ phone, openOn
   await expect(phone.sheet).toContainText('HOV ends 9:14 AM EST');
   await phone.passTo(at('09:00'));
   await expect(phone.sheet).toContainText('HOV ends 9:15 AM EST');
-  await phone.tap('Confirm');
+  await phone.tap('Cancel HOV');
   await expect(card).toContainText(
-    /HOV ON.*0:15:00.*Cancelled. Keep 3 or more aboard until 9:15 AM./,
+    /HOV ON.*0:15:00.*Cancelled.*Keep 3 or more aboard until 9:15 AM./,
   );
   await expect(card.getByRole('button')).toHaveCount(0);
   await phone.passTo(at('09:15'));
-  await expect(card).toContainText('HOV ended 9:15 AM · tolls apply');
+  await expect(card).toContainText(/HOV ended 9:15 AM.*Tolls apply/);
 });
 
 test('check 10: offline, Home shows cached cards, the banner and disabled buttons', async ({
@@ -173,7 +173,7 @@ test('check 10: offline, Home shows cached cards, the banner and disabled button
   }
   await page.unrouteAll();
   await page.clock.resume();
-  await expect(phone.button('Declare now')).toBeEnabled();
+  await expect(phone.button('Extend')).toBeEnabled();
   await expect(phone.text('Offline')).toBeHidden();
 });
 

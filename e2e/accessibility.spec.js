@@ -28,8 +28,13 @@ for (const [name, showScene] of Object.entries(SCENES)) {
   }) => {
     await showScene(phone, server, server.setClock);
     if (COUNTDOWN_SCENES[name]) {
-      await expect(page.getByTestId('countdown')).toBeInViewport({ ratio: 1 });
-      await expect(page.getByRole('link').getByText(/Ends \d/)).toBeInViewport({ ratio: 1 });
+      await expect(page.getByTestId('countdown').first()).toBeInViewport({ ratio: 1 });
+      await expect(
+        page
+          .getByTestId(/^card-/)
+          .first()
+          .getByText(/Ends( \d|$)/),
+      ).toBeInViewport({ ratio: 1 });
     }
     expect(await misfitsIn(page)).toEqual([]);
     const { violations } = await new AxeBuilder({ page }).analyze();
@@ -37,11 +42,103 @@ for (const [name, showScene] of Object.entries(SCENES)) {
   });
 }
 
-for (const name of ['pending', 'at-limit', 'offline', 'resting', 'extend', 'schedule', 'account']) {
+for (const name of [
+  'pending',
+  'at-limit',
+  'offline',
+  'mixed',
+  'none',
+  'extend-soon',
+  'rejected',
+  'three-live',
+  'detail',
+  'extend',
+  'schedule',
+  'account',
+]) {
   test(`${name}: nothing clips at 200% text`, async ({ phone, page, server }) => {
     await setTextSize(page, 200);
     await SCENES[name](phone, server, phone.stopClock);
-    await expect(page.getByRole('heading').first()).toHaveCSS('font-size', /^4[08]px$/);
+    await expect(page.getByRole('heading').first()).toHaveCSS('font-size', /^(36|40)px$/);
     expect(await misfitsIn(page)).toEqual([]);
   });
 }
+
+test('at 350% text a form can still be filled in and confirmed', async ({
+  phone,
+  page,
+  server,
+}) => {
+  await setTextSize(page, 350);
+  const sam = await server.commuter();
+  await phone.open(sam);
+  await phone.tap('Schedule');
+  expect(await misfitsIn(page)).toEqual([]);
+  const title = await page.getByRole('heading', { name: 'Schedule' }).boundingBox();
+  expect(title.y + title.height).toBeLessThan(568 / 4);
+  await phone.attest();
+  await phone.tap('Confirm');
+  await expect(phone.card(sam.van)).toContainText('SCHEDULED');
+});
+
+test('with big text, a card that is updating says so in sight', async ({ phone, page, server }) => {
+  await setTextSize(page, 350);
+  await SCENES.updating(phone, server, phone.stopClock);
+  await expect(phone.text(/^Updating/).first()).toBeInViewport({ ratio: 1 });
+});
+
+test('three live vehicles fit 390×844 without scrolling', async ({ phone, page, server }) => {
+  await page.setViewportSize({ width: 390, height: 844 });
+  await SCENES['three-live'](phone, server, phone.stopClock);
+  const cards = await page.getByTestId(/^card-/).all();
+  expect(cards).toHaveLength(3);
+  for (const card of cards) await expect(card).toBeInViewport({ ratio: 1 });
+  await expect(cards[1]).toContainText(/HOV ON.*Ends 10:20 AM.*0:23:00.*8 min left to extend/);
+});
+
+test('no time breaks across lines', async ({ phone, page, server }) => {
+  await SCENES['last-15'](phone, server, phone.stopClock);
+  const lineCounts = await page.getByText(/^\d+:\d\d [AP]M$/).evaluateAll((times) =>
+    times.map((time) => {
+      const range = document.createRange();
+      range.selectNodeContents(time);
+      return range.getClientRects().length;
+    }),
+  );
+  expect(lineCounts).toEqual([1, 1, 1]);
+});
+
+test.describe('a refusal is scrolled into sight', () => {
+  test('on Register', async ({ phone, page }) => {
+    await page.setViewportSize({ width: 375, height: 667 });
+    await phone.launch();
+    await phone.tap('Register');
+    for (let attempt = 0; attempt < 2; attempt++) {
+      await phone.tap('Create account');
+      await expect(phone.text('Name is required')).toBeInViewport({ ratio: 1 });
+    }
+  });
+
+  test('on Add Vehicle, when the server refuses', async ({ phone, server }) => {
+    const sam = await server.commuter();
+    await phone.open(sam);
+    await phone.openTab('Vehicles');
+    await phone.tap('Add Vehicle');
+    await phone.fill({
+      'Transponder number': sam.van.transponderNumber,
+      Plate: 'TWIN',
+      State: 'NC',
+    });
+    await phone.tap('Save');
+    await expect(phone.text('already on one of your vehicles')).toBeInViewport({ ratio: 1 });
+  });
+
+  test('on Occupants, under five vehicles', async ({ phone, server }) => {
+    await phone.open(await server.commuter(5));
+    await phone.tap('Declare now');
+    await phone.fill({ Occupants: '2' });
+    await phone.tap('Back');
+    await phone.tap('Declare now');
+    await expect(phone.text('3 or more occupants required')).toBeInViewport({ ratio: 1 });
+  });
+});

@@ -59,11 +59,7 @@ test('a vehicle whose reply is lost is shown on Home', async ({ phone, page, ser
   await expect(phone.card(pair)).toBeVisible();
 });
 
-test('a draft survives a restart, is never sent by itself, and reuses its key', async ({
-  phone,
-  page,
-  server,
-}) => {
+test('a draft survives a restart, and is never sent by itself', async ({ phone, page, server }) => {
   const sam = await server.commuter();
   const keys = [];
   await page.route('**/declarations', (route) => {
@@ -76,7 +72,7 @@ test('a draft survives a restart, is never sent by itself, and reuses its key', 
   await page.getByRole('radio', { name: '4 h' }).click();
   await phone.attest();
   await phone.tap('Confirm');
-  await expect(phone.text('Not confirmed: the server does not show this change')).toBeVisible();
+  await expect(phone.text('It did not go through')).toBeVisible();
 
   await phone.launch();
   await phone.tap('Declare now');
@@ -86,8 +82,11 @@ test('a draft survives a restart, is never sent by itself, and reuses its key', 
   await phone.attest();
   await phone.tap('Confirm');
   await expect(phone.card(sam.van)).toContainText('Ends 12:15 PM');
-  expect(keys).toEqual([keys[0], keys[0]]);
+  // The first key was settled as never stored, so it is not used again.
+  expect(new Set(keys).size).toBe(2);
 
+  await phone.tap('Cancel');
+  await phone.tap('Cancel HOV');
   await phone.tap('Declare now');
   await expect(page.getByRole('radio', { name: '4 h' })).toBeChecked();
 });
@@ -108,6 +107,9 @@ test('a Schedule form left open checks again, and never moves the start', async 
   await expect(phone.button('Confirm')).toBeDisabled();
   await phone.tap('Use earliest');
   await expect(phone.field('Start')).toHaveValue('2027-01-06T09:16');
+  await phone.passTo(at('09:02'));
+  await expect(phone.field('Start')).toHaveValue('2027-01-06T09:17');
+  await expect(phone.button('Confirm')).toBeEnabled();
 });
 
 test('a phone in Los Angeles schedules in corridor time, across the clock change', async ({
@@ -123,7 +125,7 @@ test('a phone in Los Angeles schedules in corridor time, across the clock change
   await expect(phone.text('That time does not exist')).toBeVisible();
   await phone.fill({ Start: '2027-03-15T07:30' });
   await phone.tap('Confirm');
-  await expect(phone.card(sam.van)).toContainText('Starts Mon, Mar 15, 7:30 AM EDT');
+  await expect(phone.card(sam.van)).toContainText(/Mon, Mar 15.*7:30 AM – 9:30 AM EDT/);
   expect((await sam.home()).declarations[0].startAt).toBe('2027-03-15T11:30:00.000Z');
 });
 
@@ -165,16 +167,13 @@ test('the demo control skips ahead, and the change of state is announced', async
   page,
   server,
 }) => {
-  const login = { user: { email: 'sam@example.com' } };
-  const sam = server.commuterFor(ok(await server.signIn(login.user.email, 'carpool-demo')));
-  const { vehicles } = await sam.home();
-  ok(await sam.declare(vehicles[1]));
-  await phone.launch();
-  await phone.signIn(login, 'carpool-demo');
+  const sam = await server.commuter();
+  ok(await sam.declare(sam.van));
+  await phone.open(sam);
   await phone.tap('Demo');
   await phone.tap('+15 min');
-  await expect(phone.card(vehicles[1])).toContainText('HOV ON');
+  await expect(phone.card(sam.van)).toContainText('HOV ON');
   await expect(
-    page.locator('[aria-live]').filter({ hasText: /RTE5590\. HOV ON\. 2 hours/ }),
+    page.locator('[aria-live]').filter({ hasText: /HOV\d+\. HOV ON\. 2 hours/ }),
   ).toHaveCount(1);
 });

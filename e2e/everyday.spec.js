@@ -52,7 +52,7 @@ test('a vehicle is corrected, checked again, and deleted', async ({ phone, page,
   await phone.tap('Add your first vehicle');
   await phone.fill({
     'Transponder number': '123 4567',
-    Plate: 'CA$H',
+    Plate: 'CAÑA',
     State: 'nc',
     Nickname: '<b>van</b>',
   });
@@ -64,14 +64,14 @@ test('a vehicle is corrected, checked again, and deleted', async ({ phone, page,
     Plate: pair.plate,
   });
   await phone.button('Save').dblclick();
-  await expect(phone.card(pair)).toContainText(/<b>van<\/b>.*Rejected: Toll account is suspended./);
+  await expect(phone.card(pair)).toContainText(/Rejected.*<b>van<\/b>.*Toll account is suspended./);
 
-  await phone.card(pair).click();
+  await phone.card(pair).getByRole('link').click();
   await account.load();
   await phone.tap('Check again');
   await expect(phone.text(/^Verified$/)).toBeVisible();
   await phone.tap('Delete vehicle');
-  await phone.tap('Confirm');
+  await phone.button('Delete vehicle', phone.sheet).click();
   await expect(phone.button('Add your first vehicle')).toBeVisible();
   await expect(page.getByRole('dialog')).toBeHidden();
 });
@@ -191,7 +191,7 @@ test('the account is deleted after a confirmation', async ({ phone, server }) =>
   await phone.open(sam);
   await phone.openTab('Account');
   await phone.tap('Delete account');
-  await phone.tap('Confirm');
+  await phone.button('Delete account', phone.sheet).click();
   await expect(phone.button('Sign in')).toBeVisible();
   expect((await server.signIn(sam.user.email)).status).toBe(401);
 });

@@ -8,7 +8,9 @@ import { hideDemo, SCENES, setTextSize } from './support/scenes.js';
 const USUAL = { width: 390, height: 844 };
 const isAll = process.argv.includes('--all');
 const asked = process.argv.filter((name) => Object.hasOwn(SCENES, name));
-const usualNames = isAll ? Object.keys(SCENES) : ['pending', 'active', 'extend-soon', 'offline'];
+const usualNames = isAll
+  ? Object.keys(SCENES)
+  : ['none', 'pending', 'active', 'extend-soon', 'detail'];
 const names = asked.length > 0 ? asked : usualNames;
 const sizes = isAll
   ? [

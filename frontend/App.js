@@ -1,14 +1,38 @@
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import GestureRoot from './src/components/common/GestureRoot';
-import Launch from './src/navigation/Launch';
+import CrashBoundary from './src/components/app/CrashBoundary';
+import DoubleTapShield from './src/components/common/DoubleTapShield';
+import GestureRoot from './src/components/app/GestureRoot';
+import Toasts from './src/components/app/Toasts';
+import { AuthProvider } from './src/context/AuthContext';
+import { useSafeUse } from './src/hooks/useSafeUse';
+import AppNavigator from './src/navigation/AppNavigator';
 import MisconfiguredScreen from './src/screens/MisconfiguredScreen';
+import SafeUseScreen from './src/screens/SafeUseScreen';
 import { apiAddress } from './src/services/apiAddress';
+
+function PromptThenNavigator() {
+  const safeUse = useSafeUse();
+  return (
+    <CrashBoundary>
+      {safeUse.isParked ? <AppNavigator /> : <SafeUseScreen {...safeUse} />}
+    </CrashBoundary>
+  );
+}
 
 export default function App() {
   return (
     <GestureRoot style={{ flex: 1 }}>
       <SafeAreaProvider>
-        {apiAddress() === null ? <MisconfiguredScreen /> : <Launch />}
+        {apiAddress() === null ? (
+          <MisconfiguredScreen />
+        ) : (
+          // The sign-in is restored, and Home is read, while the prompt shows.
+          <AuthProvider>
+            <PromptThenNavigator />
+          </AuthProvider>
+        )}
+        <Toasts />
+        <DoubleTapShield />
       </SafeAreaProvider>
     </GestureRoot>
   );

@@ -2,8 +2,8 @@ const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 
-// The API address is compiled in, and Metro's cache does not notice when it changes.
-config.cacheVersion = `api=${process.env.EXPO_PUBLIC_API_URL}`;
+// These addresses are compiled in, and Metro's cache does not notice when they change.
+config.cacheVersion = `${process.env.EXPO_PUBLIC_API_URL} ${process.env.EXPO_PUBLIC_PRIVACY_URL}`;
 
 // A module runs when it is first used, so launch pays only for Home.
 config.transformer.getTransformOptions = async () => ({

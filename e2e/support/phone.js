@@ -50,6 +50,10 @@ export function phoneFor(page, server) {
       await launch();
       await signIn(commuter);
       await button('Declare now').or(button('Add your first vehicle')).waitFor();
+      await page
+        .getByText(/^Updating/)
+        .first()
+        .waitFor({ state: 'hidden' });
     },
 
     /** Stops the phone's clock and timers. Only `passTo` and `page.clock` move them. */

@@ -1,8 +1,9 @@
-// Every state of Home and every other screen, for the reach tests and the screenshots.
+// Every state of Home and every other screen, for the accessibility tests and the screenshots.
+import { HOUR } from '@hov-declare/core/limits';
 import { at, ok, PASSWORD } from './phone.js';
 
 const pair = (transponderNumber, plate) => ({ transponderNumber, plate, plateState: 'NC' });
-const VAN = { ...pair('044000004821', '7KDM214'), nickname: 'Family van' };
+const VAN = pair('044000004821', '7KDM214');
 const OTHERS = [pair('044000000937', 'RTE5590'), pair('044000007710', 'BLU3JAY')];
 
 async function household(server, cars = [VAN, OTHERS[0]]) {
@@ -11,18 +12,20 @@ async function household(server, cars = [VAN, OTHERS[0]]) {
   await load();
   const sam = await server.register({ email: 'sam.rivera@example.com' });
   const vehicles = [];
-  for (const car of cars) vehicles.push(ok(await sam.add(car)));
+  for (const car of cars)
+    vehicles.push(ok(await sam.add({ ...car, ...(car === VAN && { nickname: 'Family van' }) })));
   return { ...sam, vehicles, load };
 }
 
-// Home at `time`, for a trip declared at 08:00. `before` acts on the server, `after` on the phone.
-const trip =
-  (time, { minutes = 120, cars, before, after } = {}) =>
+// Home at `time`, for a declaration made at 08:00. `before` acts on the server, `after` on the phone.
+const home =
+  (time, { minutes = 120, cars, shared, before, after } = {}) =>
   async (phone, server, setTime) => {
     const sam = await household(server, cars);
-    const declared = ok(await sam.declare(sam.vehicles[0], { durationMinutes: minutes }));
+    const vehicles = sam.vehicles.slice(0, shared ? 2 : 1);
+    const declared = ok(await sam.declare(vehicles, { durationMinutes: minutes }));
     await setTime(at(time));
-    await before?.(sam, declared);
+    await before?.(sam, declared, server);
     await phone.open(sam);
     await after?.(phone, sam);
   };
@@ -31,6 +34,11 @@ const goOffline = async (phone) => {
   await phone.page.context().setOffline(true);
   await phone.text(/Offline · Last updated/).waitFor();
 };
+async function relaunchUnanswered(phone) {
+  await phone.page.route('**/home', () => {});
+  await phone.launch();
+  await phone.card(VAN).waitFor();
+}
 const tapping = (...names) => ({
   async after(phone) {
     for (const name of names) await phone.tap(name);
@@ -48,6 +56,8 @@ const inTab = (tab, next) => ({
     await next?.(phone);
   },
 });
+const bookEvening = (sam) =>
+  sam.declare(sam.vehicles[0], { startAt: at('17:00'), durationMinutes: 90 });
 const openLink = (name) => (phone) => phone.page.getByRole('link', { name }).click();
 const signedOut = (next) => async (phone, server) => {
   await phone.launch();
@@ -55,19 +65,65 @@ const signedOut = (next) => async (phone, server) => {
 };
 
 export const COUNTDOWN_SCENES = {
-  pending: trip('08:02:42'),
-  active: trip('08:30'),
-  'extend-soon': trip('09:54'),
-  'last-15': trip('10:05'),
-  'at-limit': trip('08:15:01', { minutes: 720 }),
-  rejected: trip('09:00', { before: (sam) => sam.load({ goodStanding: false }) }),
-  cancelled: trip('09:00', { before: (sam, declared) => sam.cancel(declared) }),
-  offline: trip('09:02:51', { after: goOffline }),
+  pending: home('08:02:42'),
+  active: home('08:30'),
+  'extend-soon': home('09:54'),
+  'last-15': home('10:05'),
+  'at-limit': home('08:15:01', { minutes: 720 }),
+  rejected: home('09:00', { before: (sam) => sam.load({ goodStanding: false }) }),
+  cancelled: home('09:00', { before: (sam, declared) => sam.cancel(declared) }),
+  offline: home('09:02:51', { after: goOffline }),
+  updating: home('09:00', { after: relaunchUnanswered }),
+  unconfirmed: async (phone, server, setTime) => {
+    await home('08:14')(phone, server, setTime);
+    await relaunchUnanswered(phone);
+    await phone.page.clock.setSystemTime(at('08:15:30'));
+    await phone.page.clock.runFor(1000);
+    await phone.text('Not confirmed since').first().waitFor();
+  },
+  shared: home('09:00', { shared: true }),
+  'shared-rejected': home('09:00', {
+    shared: true,
+    before: (sam) => sam.load({ transponders: [VAN] }),
+    after: (phone) => phone.card(VAN).click(),
+  }),
+  elsewhere: async (phone, server, setTime) => {
+    const seller = await household(server, [VAN]);
+    ok(await seller.declare(seller.vehicles));
+    await setTime(at('09:00'));
+    ok(await seller.call('DELETE /account'));
+    await phone.open(await household(server));
+  },
+  'three-live': home('09:57', {
+    cars: [VAN, ...OTHERS],
+    async before(sam, declared, server) {
+      await server.setClock(at('08:05'));
+      ok(await sam.declare(sam.vehicles[1]));
+      await server.setClock(at('09:50'));
+      ok(await sam.declare(sam.vehicles[2]));
+      await server.setClock(at('09:57'));
+    },
+  }),
 };
 
 export const SCENES = {
   ...COUNTDOWN_SCENES,
-  resting: trip('10:20', {
+  none: async (phone, server, setTime) => {
+    const sam = await household(server);
+    await server.setClock(at('06:00', '2027-01-05'));
+    for (const time of ['07:00', '17:00']) {
+      const startAt = at(time, '2027-01-05');
+      ok(await sam.declare(sam.vehicles[0], { startAt, durationMinutes: 90 }));
+      await server.setClock(new Date(Date.parse(startAt) + 2 * HOUR).toISOString());
+    }
+    await setTime(at('13:05'));
+    await phone.open(sam);
+    await phone.button('Book').first().waitFor();
+  },
+  scheduled: home('13:05', { before: bookEvening }),
+  unverified: home('11:00', { before: (sam) => sam.load({ goodStanding: false }) }),
+  ended: home('10:20'),
+  mixed: home('10:20', {
     cars: [VAN, ...OTHERS, pair('044000001166', 'PWX8832')],
     before: (sam) => sam.declare(sam.vehicles[1], { startAt: at('07:30', '2027-01-07') }),
   }),
@@ -82,31 +138,37 @@ export const SCENES = {
     await phone.signIn(await household(server));
     await phone.button('Try again').waitFor();
   }),
-  extend: trip('09:30', tapping('Extend')),
-  cancel: trip('09:00', tapping('Cancel')),
-  demo: trip('09:00', tapping('Demo')),
-  declare: trip('09:00', tapping('Declare now')),
-  schedule: trip('09:00', tapping('Schedule')),
-  detail: trip('09:30', inTab('Home', openLink(/HOV ON/))),
-  vehicles: trip('09:30', inTab('Vehicles')),
-  vehicle: trip('09:30', inTab('Vehicles', openLink(/PWX8832/))),
-  history: trip(
+  extend: home('09:30', tapping('Extend')),
+  cancel: home('09:00', tapping('Cancel')),
+  demo: home('09:00', tapping('Demo')),
+  declare: home('09:00', tapping('Declare now')),
+  schedule: home('09:00', tapping('Schedule')),
+  'change-time': home('13:05', { before: bookEvening, ...tapping('Change time') }),
+  'cancel-shared': home('09:00', { shared: true, ...tapping('Cancel') }),
+  'detail-rejected': home('09:00', {
+    before: (sam) => sam.load({ goodStanding: false }),
+    after: openLink(/Tolls may apply/),
+  }),
+  detail: home('09:30', inTab('Home', openLink(/HOV ON/))),
+  vehicles: home('09:30', inTab('Vehicles')),
+  vehicle: home('09:30', inTab('Vehicles', openLink(/PWX8832/))),
+  history: home(
     '11:00',
     inTab('History', (phone) => phone.text('Ended').first().waitFor()),
   ),
-  filter: trip(
+  filter: home(
     '11:00',
     inTab('History', async (phone) => {
       await phone.tap('All vehicles');
       await phone.page.getByRole('radio', { name: '7KDM214' }).waitFor();
     }),
   ),
-  account: trip('09:30', inTab('Account')),
-  password: trip(
+  account: home('09:30', inTab('Account')),
+  password: home(
     '09:30',
     inTab('Account', (phone) => phone.tap('Change password')),
   ),
-  'delete-account': trip(
+  'delete-account': home(
     '09:30',
     inTab('Account', (phone) => phone.tap('Delete account')),
   ),
@@ -120,6 +182,7 @@ export const SCENES = {
     await phone.fill({ Name: 'Sam Rivera', Email: 'sam@example', Password: PASSWORD });
     await phone.tap('Create account');
   }),
+  reset: signedOut((phone) => phone.tap('Forgot password?')),
   'toll-sign-in': signedOut((phone) => phone.tap('Use toll-website login')),
 };
 

@@ -1,115 +1,170 @@
-import { createCorridor } from '@hov-declare/core/corridor';
-import { cancel, newDeclaration } from '@hov-declare/core/declaration';
+import { cancel } from '@hov-declare/core/declaration';
 import { HOUR, MINUTE } from '@hov-declare/core/limits';
 import fc from 'fast-check';
 import { describeCard } from '../src/utils/cardState';
 import { countdownDigits } from '../src/utils/format';
 import { describeHome, nextHomeChange } from '../src/utils/homeCards';
+import { at, car, contextFor, declared, suspended, VAN } from './support/cards';
 
-const at = (time) => Date.parse(`2027-01-06T${time}-05:00`);
-const corridor = createCorridor({
-  timeZone: 'America/New_York',
-  zoneNames: { '-300': 'EST', '-240': 'EDT' },
-});
-const car = (plate) => ({ id: plate, plate, transponderNumber: plate, verification: 'verified' });
-const VAN = car('VAN');
-const SUSPENDED = { ...VAN, verification: 'rejected', rejectReason: 'Toll account is suspended.' };
-const declared = (plan, now = at('08:00')) =>
-  newDeclaration({ id: 'trip', vehicles: [VAN], durationMinutes: 120, ...plan }, now);
 const MORNING = declared();
+const CAR = car('CAR');
+const SHARED = declared({ vehicles: [VAN, CAR] });
 
-// The card as it reads, top to bottom.
-function shown({ vehicle = VAN, declaration = MORNING, now, offline = false }) {
-  const card = describeCard(vehicle, declaration, now, { corridor, offline });
+const cardAt = ({ vehicle = VAN, declaration = MORNING, ...moment }) =>
+  describeCard(vehicle, declaration, contextFor(moment));
+
+// The large card as it reads, top to bottom. A button in brackets is disabled.
+function shown(moment) {
+  const { countdown, band, ...card } = cardAt(moment);
+  const digits = countdown && countdownDigits(countdown.to - moment.now, countdown.withHours);
   return [
-    card.status,
-    card.countdown && countdownDigits(card.countdown.to - now, card.countdown.withHours),
-    [card.detail, card.zone].filter(Boolean).join(' '),
-    ...card.notes.map(({ tone, text }) => `${tone}: ${text}`),
-    card.extend && `Extend ${card.extend}`,
-    card.cancel && `Cancel ${card.cancel}`,
+    `${card.look}: ${card.status}`,
+    card.mark,
+    card.lead,
+    card.headline,
+    !countdown?.isInFacts && digits,
+    [card.time, card.zone].filter(Boolean).join(' '),
+    card.text,
+    ...card.notes,
+    card.facts.map(({ label, value = digits }) => `${label} ${value}`).join(', '),
+    band && `[${[band.title, band.text, band.quickMinutes].filter(Boolean).join(' / ')}]`,
+    card.actions.map(({ name, isEnabled }) => (isEnabled ? name : `(${name})`)).join(' '),
   ]
     .filter(Boolean)
     .join(' | ');
 }
 
-const BOTH = 'Extend enabled | Cancel enabled';
-const CANCEL_ONLY = 'Extend disabled | Cancel enabled';
+const ON = 'covered: HOV ON';
 const ENDS = 'Ends 10:15 AM EST';
+const FACTS = 'Started 8:15 AM, Aboard 3';
+const off = (from) =>
+  `Tolls apply | Declare now, and the lane is free from about ${from}. | declare schedule`;
+const SUSPENDED = `problem: Tolls may apply | Toll account is suspended | Sort it out on the toll website before you enter the lanes.`;
 
 test.each([
-  ['none', { declaration: null, now: at('08:00') }, 'HOV off | tolls apply'],
+  ['none', { declaration: null, now: at('08:00') }, `off: HOV off | ${off('8:15 AM')}`],
+  ['just ended', { now: at('10:44:59') }, `off: HOV ended 10:15 AM | ${off('10:59 AM')}`],
+  ['ended 30 min ago', { now: at('10:45') }, `off: HOV off | ${off('11:00 AM')}`],
+  [
+    'cancelled while pending',
+    { declaration: cancel(MORNING, at('08:05')), now: at('08:20') },
+    `off: HOV off | ${off('8:35 AM')}`,
+  ],
   [
     'checking',
     { vehicle: { ...VAN, verification: 'pending' }, declaration: null, now: at('08:00') },
-    'Checking | The toll program has not confirmed it yet.',
+    'off: Checking | The toll program has not confirmed it yet. | openVehicle',
   ],
   [
     'rejected',
-    { vehicle: SUSPENDED, declaration: null, now: at('08:00') },
-    'Rejected | Toll account is suspended.',
+    { vehicle: suspended(VAN), declaration: null, now: at('08:00') },
+    'problem: Rejected | Toll account is suspended. | openVehicle',
   ],
   [
     'scheduled',
     { declaration: declared({ startAt: at('07:30') + 24 * HOUR }), now: at('08:00') },
-    'SCHEDULED | Starts tomorrow, 7:30 AM EST | Cancel enabled',
+    'off: SCHEDULED | Tomorrow, in 23 h 30 min | 7:30 AM – 9:30 AM EST | Tolls apply until then. | changeTime cancel',
+  ],
+  [
+    'scheduled across a clock change',
+    {
+      declaration: declared({ startAt: Date.parse('2027-11-07T05:30Z'), durationMinutes: 60 }),
+      now: Date.parse('2027-11-01T12:00Z'),
+    },
+    'off: SCHEDULED | Sun, Nov 7, in 5 days | 1:30 AM EDT – 1:30 AM EST | Tolls apply until then. | changeTime cancel',
   ],
   [
     'pending',
-    { now: at('08:02:42') },
-    `PENDING | 12:18 | Starts 8:15 AM | strip: Tolls apply until then. Ends 10:15 AM. | ${BOTH}`,
+    { declaration: declared({}, at('08:00:20')), now: at('08:03:02') },
+    'notYet: PENDING | 12:18 | Starts 8:15:20 AM | Tolls apply until then. Ends 10:15 AM. | extend cancel',
   ],
   [
     'active',
     { now: at('09:49:59') },
-    `HOV ON | 0:25:01 | ${ENDS} | plain: Need longer? Extend by 10:00 AM | ${BOTH}`,
+    `${ON} | 0:25:01 | ${ENDS} | ${FACTS}, Extend by 10:00 AM | extend cancel`,
   ],
   [
     '10 min before the deadline',
     { now: at('09:50') },
-    `HOV ON | 0:25:00 | ${ENDS} | warning: 10 min left to extend (by 10:00 AM) | ${BOTH}`,
+    `${ON} | 0:25:00 | ${ENDS} | [10 min left to extend (by 10:00 AM) / 15,30,60] | extend cancel`,
   ],
   [
     'at the deadline',
     { now: at('10:00') },
-    `HOV ON | 0:15:00 | ${ENDS} | warning: 1 min left to extend (by 10:00 AM) | ${BOTH}`,
+    `${ON} | 0:15:00 | ${ENDS} | [1 min left to extend (by 10:00 AM) / 15,30,60] | extend cancel`,
+  ],
+  [
+    'near the deadline, with 30 min of room',
+    { declaration: declared({ durationMinutes: 690 }), now: at('19:25') },
+    `${ON} | 0:20:00 | Ends 7:45 PM EST | [5 min left to extend (by 7:30 PM) / 15,30] | extend cancel`,
   ],
   [
     'last 15 min',
     { now: at('10:00:01') },
-    `HOV ON | 0:14:59 | ${ENDS} | warning: Too late to extend. Tolls apply from 10:15 AM. | ${CANCEL_ONLY}`,
-  ],
-  [
-    'rejected while live',
-    { vehicle: SUSPENDED, now: at('09:00') },
-    `HOV ON | 1:15:00 | ${ENDS} | danger: Rejected: Toll account is suspended. Tolls may apply. | ${CANCEL_ONLY}`,
-  ],
-  [
-    'at the 12 h limit',
-    { declaration: declared({ durationMinutes: 720 }), now: at('08:15:01') },
-    `HOV ON | 11:59:59 | Ends 8:15 PM EST | plain: At the 12-hour limit. It cannot be extended. | ${CANCEL_ONLY}`,
+    `${ON} | 0:14:59 | ${ENDS} | [Too late to extend / Tolls apply from 10:15 AM. Declare again then, and HOV resumes at 10:30 AM.] | (extend) cancel`,
   ],
   [
     'cancelled while active',
     { declaration: cancel(MORNING, at('09:00')), now: at('09:01') },
-    'HOV ON | 0:14:00 | Ends 9:15 AM EST | warning: Cancelled. Keep 3 or more aboard until 9:15 AM.',
+    `${ON} | 0:14:00 | Ends 9:15 AM EST | [Cancelled / Keep 3 or more aboard until 9:15 AM.]`,
   ],
   [
-    'cancelled while pending',
-    { declaration: cancel(MORNING, at('08:05')), now: at('08:20') },
-    'HOV off | tolls apply',
+    'rejected while active',
+    { vehicle: suspended(VAN), now: at('09:00') },
+    `${SUSPENDED} | Declaration HOV ON, Remaining 1:15:00, Ends 10:15 AM | tollWebsite cancel`,
   ],
-  ['just ended', { now: at('10:44:59') }, 'HOV ended 10:15 AM | tolls apply'],
-  ['ended 30 min ago', { now: at('10:45') }, 'HOV off | tolls apply'],
   [
-    'offline',
-    { now: at('09:00'), offline: true },
-    `HOV ON | 1:15:00 | ${ENDS} | plain: Reconnect by 10:00 AM to extend | Extend disabled | Cancel disabled`,
+    'rejected while pending',
+    { vehicle: suspended(VAN), now: at('08:05') },
+    `${SUSPENDED} | Declaration PENDING, Starts 8:15 AM, Ends 10:15 AM | tollWebsite cancel`,
+  ],
+  [
+    'shared',
+    { declaration: SHARED, vehicles: [VAN, CAR], now: at('09:00') },
+    `${ON} | 1:15:00 | ${ENDS} | Shared with CAR. | ${FACTS}, Extend by 10:00 AM | extend cancel`,
+  ],
+  [
+    'shared with a rejected vehicle',
+    { declaration: SHARED, vehicles: [VAN, suspended(CAR)], now: at('09:55') },
+    `${ON} | 0:20:00 | ${ENDS} | Shared with CAR. | CAR is rejected, so this cannot be extended. | ${FACTS} | (extend) cancel`,
+  ],
+  [
+    'at the 12 h limit',
+    { declaration: declared({ durationMinutes: 720 }), now: at('08:15:01') },
+    `${ON} | 11:59:59 | Ends 8:15 PM EST | At the 12-hour limit. It cannot be extended. | ${FACTS} | (extend) cancel`,
   ],
   [
     'declared on another account',
-    { declaration: { ...MORNING, isElsewhere: true }, now: at('10:05') },
-    `HOV ON | 0:10:00 | ${ENDS} | plain: Declared on another account. It needs 3 or more aboard.`,
+    {
+      declaration: {
+        startAt: at('08:15'),
+        endAt: at('10:15'),
+        cancelledAt: null,
+        isElsewhere: true,
+      },
+      now: at('10:05'),
+    },
+    `${ON} | 0:10:00 | ${ENDS} | Declared on another account. It needs 3 or more aboard.`,
+  ],
+  [
+    'offline',
+    { now: at('09:00'), asOf: at('08:52'), offline: true },
+    `${ON} | Not confirmed since 8:52 AM | 1:15:00 | ${ENDS} | Reconnect by 10:00 AM to extend | ${FACTS}, Extend by 10:00 AM | (extend) (cancel)`,
+  ],
+  [
+    'a start that the server has yet to confirm',
+    { now: at('08:15:01'), asOf: at('08:14:30') },
+    'notYet: STARTING | 00:00 | Starts 8:15 AM | Confirming the start. Ends 10:15 AM. | extend cancel',
+  ],
+  [
+    'a start with no answer for 2 s',
+    { now: at('08:15:02'), asOf: at('08:14:30') },
+    `${ON} | Not confirmed since 8:14 AM | 1:59:58 | ${ENDS} | ${FACTS}, Extend by 10:00 AM | extend cancel`,
+  ],
+  [
+    'a snapshot that has missed its poll',
+    { declaration: null, now: at('09:02'), asOf: at('09:00') },
+    `off: HOV off | Updating · as of 9:00 AM | ${off('9:17 AM')}`,
   ],
 ])('%s', (name, moment, expected) => {
   expect(shown(moment)).toBe(expected);
@@ -126,32 +181,62 @@ test.each([
   expect(shown({ declaration, now })).toContain(`1:00:00 | ${end}`);
 });
 
-test('cards are ordered active, pending, scheduled, and then the rest', () => {
-  const vehicles = ['IDLE', 'LATER', 'SOON', 'ON'].map(car);
-  const declarations = ['12:00', '09:10', '08:30'].map((time, index) =>
-    declared({ vehicles: [vehicles[index + 1]], startAt: at(time) }),
+test.each([
+  [{ now: at('09:57') }, 'Ends 10:15 AM', '3 min left to extend (by 10:00 AM)'],
+  [{ now: at('10:05') }, 'Ends 10:15 AM', 'Too late to extend'],
+  [{ now: at('08:05') }, 'Starts 8:15 AM\nEnds 10:15 AM', undefined],
+  [
+    { vehicle: suspended(VAN), now: at('09:00') },
+    'HOV ON\nEnds 10:15 AM',
+    'Toll account is suspended.',
+  ],
+])('a row keeps its end and its warning: %j', (moment, summary, warning) => {
+  expect(cardAt(moment)).toMatchObject({ summary, warning, countdown: expect.any(Object) });
+});
+
+test('a mark is spoken straight after the status', () => {
+  expect(cardAt({ now: at('08:16'), asOf: at('08:14') }).spoken).toMatch(
+    /^VAN\. HOV ON\. Not confirmed since 8:14 AM\. /,
   );
-  const cards = describeHome({ vehicles, declarations, otherCover: [] }, at('09:00'), { corridor });
-  expect(cards.map(({ vehicle }) => vehicle.plate)).toEqual(['ON', 'SOON', 'LATER', 'IDLE']);
+});
+
+test('cards go rejected, active by end, the rest that are live by start, then the last used', () => {
+  const starts = { LATER: '12:00', SOON: '09:10', LONG: '08:50', SHORT: '08:30', BAD: '08:55' };
+  const declarations = Object.entries(starts).map(([plate, time]) =>
+    declared({ vehicles: [car(plate)], startAt: at(time) }),
+  );
+  const vehicles = ['NEVER', 'OLD', 'RECENT', ...Object.keys(starts)].map((plate) =>
+    plate === 'BAD' ? suspended(car(plate)) : car(plate),
+  );
+  const lastUsed = [
+    { vehicleId: 'OLD', at: at('01:00') },
+    { vehicleId: 'RECENT', at: at('02:00') },
+  ];
+  const cards = describeHome(contextFor({ vehicles, declarations, now: at('09:00') }), lastUsed);
+  expect(cards.map(({ vehicle }) => vehicle.plate).join(' ')).toBe(
+    'BAD SHORT LONG SOON LATER RECENT OLD NEVER',
+  );
 });
 
 test('no card changes before the instant at which Home next wakes', () => {
   const instants = fc.integer({ min: 0, max: 5 * HOUR });
-  const unchanged = (madeAfter, cancelAfter, minute, nudge) => {
+  const reached = new Set();
+  const unchanged = (madeAfter, cancelAfter, minute, nudge, age) => {
     const made = declared({}, at('21:00') + madeAfter);
     const cancelledAt = made.createdAt + cancelAfter;
     const declarations = [cancelledAt < made.endAt ? cancel(made, cancelledAt) : made];
-    const home = { vehicles: [VAN], declarations, otherCover: [] };
     const now = made.createdAt + minute * MINUTE + nudge;
-    const wake = nextHomeChange(home, now, corridor);
+    const context = contextFor({ declarations, now, asOf: now - age });
+    const wake = nextHomeChange(context.home, now);
     expect(wake).toBeGreaterThan(now);
-    expect(describeHome(home, wake - 1, { corridor })).toEqual(
-      describeHome(home, now, { corridor }),
-    );
+    expect(describeHome({ ...context, now: wake - 1 })).toEqual(describeHome(context));
+    reached.add(describeHome(context)[0].state);
   };
   const minutes = fc.constantFrom(-1, 0, 14, 15, 109, 110, 119, 120, 134, 135, 164, 165);
-  fc.assert(fc.property(instants, instants, minutes, fc.constantFrom(0, 1, 31_234), unchanged), {
+  const [nudges, ages] = [fc.constantFrom(0, 1, 31_234), fc.constantFrom(0, 500, 50_000)];
+  fc.assert(fc.property(instants, instants, minutes, nudges, ages, unchanged), {
     seed: 20270106,
     numRuns: 400,
   });
+  expect([...reached].sort().join(' ')).toBe('active ended none pending scheduled starting');
 });

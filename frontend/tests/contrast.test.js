@@ -1,4 +1,4 @@
-import { colors, heroes, tones } from '../src/theme/theme';
+import { cardLooks, colors, tones } from '../src/theme/theme';
 
 // WCAG 2's relative luminance and contrast ratio.
 function luminance(hex) {
@@ -31,7 +31,13 @@ test.each([
   expect(contrast(colors[ink], colors[ground])).toBeGreaterThanOrEqual(4.5);
 });
 
-test.each(Object.entries(heroes))('the %s countdown has 7:1, and its ring 3:1', (name, hero) => {
-  expect(contrast(hero.ink, hero.ground)).toBeGreaterThanOrEqual(7);
-  expect(contrast(hero.ring, hero.trail)).toBeGreaterThanOrEqual(3);
+test.each(Object.entries(cardLooks))('a %s card has 7:1 digits, and a 3:1 ring', (name, look) => {
+  expect(contrast(look.ink, look.ground)).toBeGreaterThanOrEqual(7);
+  expect(contrast(look.soft, look.ground)).toBeGreaterThanOrEqual(4.5);
+  expect(contrast(look.ink, look.line)).toBeGreaterThanOrEqual(3);
+});
+
+test('the amber of the last 15 minutes stands out on a covered card', () => {
+  expect(contrast(colors.amberLight, cardLooks.covered.ground)).toBeGreaterThanOrEqual(4.5);
+  expect(contrast(colors.amberLight, cardLooks.covered.line)).toBeGreaterThanOrEqual(3);
 });

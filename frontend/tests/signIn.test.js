@@ -3,7 +3,6 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { authenticateAsync, isEnrolledAsync } from 'expo-local-authentication';
 import { getItemAsync } from 'expo-secure-store';
-import { Switch } from 'react-native';
 import { apiAddress } from '../src/services/apiAddress';
 import {
   button,
@@ -153,11 +152,11 @@ test('face sign-in turns on only after a check that passes, and can be turned of
   await openOnDeclaration('09:00');
   authenticateAsync.mockResolvedValueOnce({ success: false, error: 'not_available' });
   await switchFace(true);
-  expect(screen.UNSAFE_getByType(Switch).props.value).toBe(false);
+  expect(faceSwitch().props.value).toBe(false);
   for (const isOn of [true, false]) {
     fireEvent(faceSwitch(), 'valueChange', isOn);
     await pass();
-    expect(screen.UNSAFE_getByType(Switch).props.value).toBe(isOn);
+    expect(faceSwitch().props.value).toBe(isOn);
   }
   authenticateAsync.mockClear();
   await launch();

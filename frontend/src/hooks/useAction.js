@@ -1,22 +1,28 @@
 import { useRef, useState } from 'react';
+import { bugFound, ExpectedError } from '../services/errors';
+import { shieldAgain } from '../stores/lastTap';
+
+const IDLE = { busy: false, error: null, isDone: false };
 
 /** An async action with its `busy` and `error` state. A second tap while it runs does nothing. */
 export function useAction(action) {
   const isRunning = useRef(false);
-  const [state, setState] = useState({ busy: false, error: null, isDone: false });
+  const [state, setState] = useState(IDLE);
 
   async function run(...input) {
     if (isRunning.current) return;
     isRunning.current = true;
-    setState({ busy: true, error: null, isDone: false });
+    setState({ ...IDLE, busy: true });
     try {
       await action(...input);
-      setState({ busy: false, error: null, isDone: true });
+      setState({ ...IDLE, isDone: true });
     } catch (error) {
-      setState({ busy: false, error, isDone: false });
+      if (error instanceof ExpectedError) setState({ ...IDLE, error });
+      else bugFound.emit(error);
     }
+    shieldAgain();
     isRunning.current = false;
   }
 
-  return { ...state, run };
+  return { ...state, run, clear: () => setState(IDLE) };
 }

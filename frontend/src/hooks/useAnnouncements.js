@@ -1,15 +1,19 @@
 import { useEffect, useRef } from 'react';
 import { announce } from '../services/announce';
 
-/** Tells a screen reader when a card's state, or the kind of warning on it, has changed. */
+const gistOf = ({ state, band, freshness }) =>
+  [state, band?.kind, freshness === 'unconfirmed'].join();
+
+/** Tells a screen reader when a card's state, its warning or its being unconfirmed has changed. */
 export function useAnnouncements(cards) {
   const known = useRef({});
   useEffect(() => {
-    const before = known.current;
-    const gist = ({ state, extend, notes }) =>
-      [state, extend, ...notes.map(({ tone }) => tone)].join();
-    known.current = Object.fromEntries(cards.map((card) => [card.vehicle.id, gist(card)]));
-    const changed = cards.filter((card) => (before[card.vehicle.id] ?? gist(card)) !== gist(card));
+    // Starting lasts two seconds at most, and what follows it is the news.
+    const settled = cards.filter(({ state }) => state !== 'starting');
+    const changed = settled.filter(
+      (card) => (known.current[card.vehicle.id] ?? gistOf(card)) !== gistOf(card),
+    );
+    for (const card of settled) known.current[card.vehicle.id] = gistOf(card);
     if (changed.length > 0) announce(changed.map(({ spoken }) => spoken).join(' '));
   });
 }

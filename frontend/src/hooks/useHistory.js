@@ -1,42 +1,44 @@
 import { declarationFromWire } from '@hov-declare/core/wire';
-import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
 import { api } from '../services/api';
-import { useHome } from './useHome';
+import { bugFound, nullIfExpected } from '../services/errors';
+import { useReloadWithHome } from './useRefresh';
 
-/** History for one set of filters, a page at a time. It reloads on focus and on reconnecting. */
-export function useHistory({ vehicleId, month }) {
-  const { offline } = useHome();
-  const [list, setList] = useState({ items: null, nextCursor: null, error: null });
-  const latest = useRef({ cursor: null });
+function withPage(before, page, cursor) {
+  if (!page) return { ...before, failed: { cursor } };
+  const items = page.declarations.map(declarationFromWire);
+  const { nextCursor } = page;
+  if (cursor) return { items: [...before.items, ...items], nextCursor, failed: null };
+  // If nothing is new, the pages already read stay, and so does the reader's place.
+  const isSame = nextCursor && items.every(({ id }, at) => before.items?.[at]?.id === id);
+  return isSame ? { ...before, failed: null } : { items, nextCursor, failed: null };
+}
+
+/** History for one set of filters, a page at a time. `failed` names the page that did not come. */
+export function useHistory({ plate, plateState, month }) {
+  const [list, setList] = useState({ items: null, nextCursor: null, failed: null });
+  const latest = useRef({});
 
   const load = useCallback(
     async (cursor) => {
       if (cursor && cursor === latest.current.cursor) return;
       const request = (latest.current = { cursor });
-      const page = await api.history({ vehicleId, month, cursor }).catch((error) => ({ error }));
+      const page = await api
+        .history({ plate, plateState, month, cursor })
+        .catch(nullIfExpected)
+        .catch(bugFound.emit);
       if (request !== latest.current) return;
-      latest.current = { cursor: null };
-      setList((before) => {
-        if (page.error) return { ...before, error: page.error };
-        const items = page.declarations.map(declarationFromWire);
-        const { nextCursor } = page;
-        if (cursor) return { items: [...before.items, ...items], nextCursor, error: null };
-        // If nothing is new, the pages already read stay, and so does the reader's place.
-        const isSame = nextCursor && items.every(({ id }, at) => before.items?.[at]?.id === id);
-        return isSame ? { ...before, error: null } : { items, nextCursor, error: null };
-      });
+      latest.current = {};
+      setList((before) => withPage(before, page, cursor));
     },
-    [vehicleId, month],
+    [plate, plateState, month],
   );
-
-  // `offline` is listed so that a change of connection loads again.
-  // eslint-disable-next-line react-hooks/exhaustive-deps
-  useFocusEffect(useCallback(() => void load(), [load, offline]));
+  useReloadWithHome(load);
 
   return {
     ...list,
     reload: () => load(),
-    loadMore: () => list.nextCursor && load(list.nextCursor),
+    retry: () => load(list.failed?.cursor),
+    loadMore: () => list.nextCursor && !list.failed && load(list.nextCursor),
   };
 }

@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { bugFound, ExpectedError } from '../services/errors';
 
 /** `{ data, error, retry }` from a stable `load` function. With no function, nothing loads. */
 export function useRemote(load) {
@@ -10,7 +11,7 @@ export function useRemote(load) {
     const settle = (outcome) => isCurrent && setResult({ ...outcome, load, tries });
     load?.().then(
       (data) => settle({ data }),
-      (error) => settle({ error }),
+      (error) => (error instanceof ExpectedError ? settle({ error }) : bugFound.emit(error)),
     );
     return () => {
       isCurrent = false;

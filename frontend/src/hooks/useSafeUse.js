@@ -1,6 +1,7 @@
 import { MINUTE, SECOND } from '@hov-declare/core/limits';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useEffect, useState } from 'react';
+import { reminderOpened } from '../services/reminders';
 
 const LOCKED_UNTIL = 'hov-declare/locked-until';
 const LOCK_SPAN = MINUTE;
@@ -15,14 +16,20 @@ export function useSafeUse() {
     // A phone clock that is set back must not lengthen the lock.
     const left = Math.max(0, Math.min(until - Date.now(), LOCK_SPAN));
     setLock({ until: Date.now() + left, left });
+    // Nor may it bring back a lock that is over.
+    if (until > 0 && left === 0) AsyncStorage.removeItem(LOCKED_UNTIL).catch(() => {});
   }
 
   useEffect(() => {
     AsyncStorage.getItem(LOCKED_UNTIL).then(
-      (saved) => lockUntil(Number(saved) || 0),
+      // A lock that ends further off than a lock lasts was set before the clock went back.
+      (saved) => lockUntil(saved - Date.now() > LOCK_SPAN ? Date.now() : Number(saved) || 0),
       () => lockUntil(0),
     );
   }, []);
+
+  // A reminder reaches a phone that may be in a moving car.
+  useEffect(() => reminderOpened.subscribe(() => setParked(false)), []);
 
   useEffect(() => {
     if (!lock?.left) return undefined;

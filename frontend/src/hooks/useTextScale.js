@@ -1,8 +1,12 @@
 import { useWindowDimensions } from 'react-native';
 import browserTextScale from '../theme/browserTextScale';
 
-/** How much the user has enlarged text, and whether layouts should stack to make room for it. */
+/**
+ * How much the user has enlarged text, whether layouts should stack to make room for it, and
+ * whether the screen is narrow or short for text of that size.
+ */
 export function useTextScale() {
-  const scale = useWindowDimensions().fontScale * browserTextScale;
-  return { scale, isLarge: scale >= 1.3 };
+  const { fontScale, width, height } = useWindowDimensions();
+  const scale = fontScale * browserTextScale;
+  return { scale, isLarge: scale >= 1.3, isNarrow: width / scale < 370, isShort: height < 640 };
 }

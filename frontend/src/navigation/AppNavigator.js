@@ -1,5 +1,12 @@
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useEffect, useState } from 'react';
+import { Platform } from 'react-native';
+import WriteOutcome from '../components/app/WriteOutcome';
 import { NotLoaded } from '../components/common/Placeholder';
 import { useAuth } from '../context/AuthContext';
 import strings from '../i18n/strings';
@@ -8,6 +15,7 @@ import DeclareScreen from '../screens/DeclareScreen';
 import NameAndPhoneScreen from '../screens/NameAndPhoneScreen';
 import PasswordScreen from '../screens/PasswordScreen';
 import RegisterScreen from '../screens/RegisterScreen';
+import ResetPasswordScreen from '../screens/ResetPasswordScreen';
 import SignInScreen from '../screens/SignInScreen';
 import TollSignInScreen from '../screens/TollSignInScreen';
 import VehicleFormScreen from '../screens/VehicleFormScreen';
@@ -16,12 +24,21 @@ import MainTabs from './MainTabs';
 
 const Stack = createNativeStackNavigator();
 const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.white } };
-const AFTER_REGISTERING = { routes: [{ name: 'Tabs' }, { name: 'VehicleForm' }] };
 
-// Screens are named by function, so each one's code loads when it is first opened.
+// Each screen gets an entry in the browser's history, so that Back works. All have one address,
+// since every launch starts at the prompt and nothing personal belongs in a URL.
+const BROWSER_HISTORY = {
+  enabled: Platform.OS === 'web',
+  prefixes: [],
+  getPathFromState: () => '/',
+  getStateFromPath: () => undefined,
+};
+
+// Screens are named by function, so each one's code runs when it is first opened.
 const SIGNED_OUT_SCREENS = {
   SignIn: () => SignInScreen,
   TollSignIn: () => TollSignInScreen,
+  ResetPassword: () => ResetPasswordScreen,
   Register: () => RegisterScreen,
 };
 const SIGNED_IN_SCREENS = {
@@ -33,23 +50,38 @@ const SIGNED_IN_SCREENS = {
   Password: () => PasswordScreen,
 };
 
-export default function AppNavigator() {
-  const { status, sync, justRegistered } = useAuth();
-  if (status === 'restoring') return <NotLoaded />;
+function Navigator({ screens, opensWith }) {
+  const navigation = useNavigationContainerRef();
+  // Opened a render after the first screen, so that each has its own entry in the history.
+  const [opening, setOpening] = useState(null);
+  useEffect(() => {
+    if (opening) navigation.navigate(opening);
+  }, [opening, navigation]);
   return (
     <NavigationContainer
-      key={sync ? 'in' : 'out'}
+      ref={navigation}
       theme={THEME}
-      initialState={justRegistered ? AFTER_REGISTERING : undefined}
+      linking={BROWSER_HISTORY}
       documentTitle={{ formatter: () => strings.common.appName }}
+      onReady={() => setOpening(opensWith)}
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
-        {Object.entries(sync ? SIGNED_IN_SCREENS : SIGNED_OUT_SCREENS).map(
-          ([name, getComponent]) => (
-            <Stack.Screen key={name} name={name} getComponent={getComponent} />
-          ),
-        )}
+        {Object.entries(screens).map(([name, getComponent]) => (
+          <Stack.Screen key={name} name={name} getComponent={getComponent} />
+        ))}
       </Stack.Navigator>
     </NavigationContainer>
+  );
+}
+
+export default function AppNavigator() {
+  const { status, userData, justRegistered } = useAuth();
+  if (status === 'restoring') return <NotLoaded />;
+  if (!userData) return <Navigator screens={SIGNED_OUT_SCREENS} />;
+  const isNewcomer = justRegistered && !userData.stores.home.getState().home?.vehicles.length;
+  return (
+    <WriteOutcome>
+      <Navigator screens={SIGNED_IN_SCREENS} opensWith={isNewcomer && 'VehicleForm'} />
+    </WriteOutcome>
   );
 }

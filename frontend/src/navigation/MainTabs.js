@@ -5,7 +5,7 @@ import { useEffect } from 'react';
 import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Icon from '../components/common/Icon';
-import { useHome } from '../hooks/useHome';
+import { useProfile } from '../hooks/useUserData';
 import strings from '../i18n/strings';
 import AccountScreen from '../screens/AccountScreen';
 import HistoryScreen from '../screens/HistoryScreen';
@@ -36,7 +36,7 @@ function TabScene({ name, children }) {
 
 export default function MainTabs() {
   const { bottom } = useSafeAreaInsets();
-  const wantsFaceCheck = useHome().user?.biometricEnabled;
+  const wantsFaceCheck = useProfile().user?.biometricEnabled;
 
   // The setting belongs to the account, so it may have been changed on another phone.
   useEffect(() => {

@@ -1,40 +1,39 @@
-import { openBrowserAsync } from 'expo-web-browser';
 import { useState } from 'react';
+import FaceToggle from '../components/account/FaceToggle';
 import AppText from '../components/common/AppText';
 import ConfirmSheet from '../components/common/ConfirmSheet';
-import FaceToggle from '../components/account/FaceToggle';
-import Failure, { WriteFailure } from '../components/common/Failure';
+import Failure from '../components/common/Failure';
+import Notice from '../components/common/Notice';
 import OfflineBanner from '../components/common/OfflineBanner';
 import Page from '../components/common/Page';
 import { NotLoaded } from '../components/common/Placeholder';
 import Row from '../components/common/Row';
+import WriteSheet from '../components/common/WriteSheet';
+import RemindersSwitch from '../components/reminders/RemindersSwitch';
 import { useAuth } from '../context/AuthContext';
 import { useAction } from '../hooks/useAction';
-import { useHome } from '../hooks/useHome';
+import { useReloadWithHome } from '../hooks/useRefresh';
+import { useConnection, useProfile, useProgram, useUserData } from '../hooks/useUserData';
 import strings from '../i18n/strings';
-import { api } from '../services/api';
-import { toast } from '../services/toast';
+import { openWebsite, privacyUrl } from '../services/website';
 import { tones } from '../theme/theme';
 
 const words = strings.account;
 
 export default function AccountScreen({ navigation }) {
-  const auth = useAuth();
-  const { user, program, offline, sync } = useHome();
+  const { sync } = useUserData();
+  const { user } = useProfile();
+  const { program } = useProgram();
+  const { offline, isSettling } = useConnection();
   const [sheet, setSheet] = useState(null);
-  const closeSheet = () => setSheet(null);
+  const website = useAction(openWebsite);
+  const signOut = useAction(useAuth().signOut);
+  useReloadWithHome(sync.profile.refresh);
 
-  const openWebsite = useAction(() =>
-    openBrowserAsync(program.websiteUrl).catch(() => {
-      throw new Error(words.browserFailed(program.websiteUrl));
-    }),
-  );
-  const signOut = useAction(auth.signOut);
-  const remove = useAction(async () => {
-    await api.deleteAccount();
-    toast(words.removed);
-    await auth.forget();
-  });
+  const closeSheet = () => setSheet(null);
+  const opens = (name) => () => setSheet(name);
+  const goesTo = (screen) => () => navigation.navigate(screen);
+  const visits = (address) => () => website.run(address);
 
   return (
     <Page inTabs title={words.title} subtitle={user?.email}>
@@ -45,30 +44,35 @@ export default function AccountScreen({ navigation }) {
             icon="person"
             title={words.details}
             caption={[user.name, user.phone].filter(Boolean).join(' · ')}
-            onPress={() => navigation.navigate('NameAndPhone')}
+            onPress={goesTo('NameAndPhone')}
           />
           {user.hasPassword ? (
-            <Row
-              icon="key"
-              title={words.changePassword}
-              onPress={() => navigation.navigate('Password')}
-            />
+            <Row icon="key" title={words.changePassword} onPress={goesTo('Password')} />
           ) : (
             <Row icon="key" title={strings.signIn.password} caption={words.noPassword} />
           )}
+          <RemindersSwitch />
           <FaceToggle />
-          <Row icon="open-outline" title={words.manageToll} onPress={openWebsite.run} />
-          <Failure error={openWebsite.error} />
+          <Row icon="open-outline" title={words.manageToll} onPress={visits(program.websiteUrl)} />
         </>
       ) : (
         <NotLoaded failed={offline} title={words.failed} onRetry={sync.refresh} />
       )}
-      <Row icon="log-out-outline" title={words.signOut} onPress={() => setSheet('signOut')} />
+      {privacyUrl() && (
+        <Row
+          icon="shield-checkmark"
+          title={strings.common.privacy}
+          onPress={visits(privacyUrl())}
+        />
+      )}
+      <Failure error={website.error} />
+      <Row icon="log-out-outline" title={words.signOut} onPress={opens('signOut')} />
+      <Row icon="phone-portrait-outline" title={words.signOutOthers} onPress={opens('others')} />
       <Row
         icon="trash-outline"
         tone={tones.danger}
         title={words.remove}
-        onPress={() => setSheet('remove')}
+        onPress={opens('remove')}
       />
 
       {sheet === 'signOut' && (
@@ -79,20 +83,27 @@ export default function AccountScreen({ navigation }) {
           onClose={closeSheet}
         >
           <AppText>{words.signOutHint}</AppText>
+          <Notice tone={tones.warning}>{isSettling && words.signOutUnsettled}</Notice>
         </ConfirmSheet>
       )}
-      {sheet === 'remove' && (
-        <ConfirmSheet
-          destructive
-          title={words.removeTitle}
-          keepLabel={words.keep}
-          action={remove}
-          disabled={offline}
+      {sheet === 'others' && (
+        <WriteSheet
+          kind="signOutOthers"
+          title={words.signOutOthersTitle}
+          hint={words.signOutOthersHint}
+          keepLabel={words.notNow}
           onClose={closeSheet}
-        >
-          <AppText>{words.removeHint}</AppText>
-          {remove.error ? <Failure error={remove.error} /> : <WriteFailure />}
-        </ConfirmSheet>
+        />
+      )}
+      {sheet === 'remove' && (
+        <WriteSheet
+          kind="deleteAccount"
+          title={words.removeTitle}
+          hint={words.removeHint}
+          deed={words.remove}
+          keepLabel={words.keep}
+          onClose={closeSheet}
+        />
       )}
     </Page>
   );

@@ -1,62 +1,55 @@
-import { statusAt } from '@hov-declare/core/declaration';
 import { declarationFromWire } from '@hov-declare/core/wire';
 import { useCallback } from 'react';
-import AppText from '../components/common/AppText';
-import Labelled from '../components/common/Labelled';
-import Notice from '../components/common/Notice';
+import { MaxTextScale } from '../components/common/AppText';
+import Button from '../components/common/Button';
+import Failure from '../components/common/Failure';
 import OfflineBanner from '../components/common/OfflineBanner';
 import Page from '../components/common/Page';
 import { NotLoaded } from '../components/common/Placeholder';
-import StatusBadge from '../components/common/StatusBadge';
-import { useHome } from '../hooks/useHome';
+import ProofCard from '../components/detail/ProofCard';
+import Timeline from '../components/detail/Timeline';
+import { useAction } from '../hooks/useAction';
 import { useRemote } from '../hooks/useRemote';
-import { useStatusNow } from '../hooks/useServerNow';
+import { useHomeNow } from '../hooks/useServerNow';
+import { useProgram } from '../hooks/useUserData';
 import strings from '../i18n/strings';
 import { api } from '../services/api';
+import { ExpectedError } from '../services/errors';
+import { serverNow } from '../services/serverClock';
+import { shareText } from '../services/share';
+import { describeDeclaration, detailAsText } from '../utils/declarationDetail';
 
 const words = strings.detail;
 
-function factsOf(declaration, { stamp, dayTimeAndZone }) {
-  const { vehicles, occupants, createdAt, startAt, endAt, cancelledAt, extensions } = declaration;
-  return [
-    [words.vehicles, vehicles.map(words.vehicle).join('\n')],
-    [words.start, stamp(startAt)],
-    [words.end, stamp(endAt)],
-    [words.occupants, String(occupants)],
-    [words.declaredAt, stamp(createdAt)],
-    ...extensions.map(({ at, oldEndAt, newEndAt }, index) => [
-      words.extension(index + 1),
-      words.extended(stamp(at), dayTimeAndZone(oldEndAt, at), dayTimeAndZone(newEndAt, at)),
-    ]),
-    ...(cancelledAt === null ? [] : [[words.cancelledAt, stamp(cancelledAt)]]),
-    [words.reference, declaration.id],
-  ];
-}
-
 export default function DeclarationScreen({ navigation, route }) {
   const { id, past } = route.params;
-  const { home, corridor } = useHome();
-  const now = useStatusNow();
+  const { program, corridor } = useProgram();
+  const context = useHomeNow();
   // A past declaration never changes. A live one follows Home, and is fetched once it leaves it.
-  const known = past ?? home.declarations.find((declaration) => declaration.id === id);
+  const known = past ?? context.home.declarations.find((declaration) => declaration.id === id);
   const load = useCallback(() => api.declaration(id).then(declarationFromWire), [id]);
   const fetched = useRemote(known ? undefined : load);
   const declaration = known ?? fetched.data;
-  const status = declaration && statusAt(declaration, past ? Infinity : now);
+  // The server has said that a past one is over, whatever the phone's clock makes of it.
+  const now = past ? Math.max(context.now, past.endAt) : context.now;
+  const detail = declaration && describeDeclaration(declaration, { ...context, now });
+
+  const share = useAction(() =>
+    shareText(detailAsText(detail, program.name, { now: serverNow(), corridor })).catch(() => {
+      throw new ExpectedError(words.shareFailed);
+    }),
+  );
 
   return (
     <Page title={words.title} onBack={navigation.goBack}>
-      {declaration ? (
-        <>
+      {detail ? (
+        <MaxTextScale value={2}>
           {!past && <OfflineBanner />}
-          <StatusBadge large status={status} />
-          <Notice>{status === 'cancelled' && words.neverStarted}</Notice>
-          {factsOf(declaration, corridor).map(([label, fact]) => (
-            <Labelled key={label} label={label}>
-              <AppText selectable>{fact}</AppText>
-            </Labelled>
-          ))}
-        </>
+          <ProofCard {...{ detail, corridor }} programName={program.name} />
+          <Timeline events={detail.events} />
+          <Failure error={share.error} />
+          <Button look="outline" icon="share-outline" label={words.share} onPress={share.run} />
+        </MaxTextScale>
       ) : (
         <NotLoaded
           failed={fetched.error}

@@ -1,97 +1,83 @@
-import {
-  MAX_OCCUPANTS,
-  MAX_TRIP_MINUTES,
-  MIN_OCCUPANTS,
-  MIN_TRIP_MINUTES,
-} from '@hov-declare/core/limits';
-import { useState } from 'react';
-import { TextInput } from 'react-native';
-import AppText from '../components/common/AppText';
+import { MAX_TRIP_MINUTES, MIN_TRIP_MINUTES } from '@hov-declare/core/limits';
+import { useEffect, useState } from 'react';
 import Button from '../components/common/Button';
 import Choice from '../components/common/Choice';
+import DurationPicker from '../components/common/DurationPicker';
 import { WriteFailure } from '../components/common/Failure';
 import Labelled from '../components/common/Labelled';
+import Notice from '../components/common/Notice';
 import Page from '../components/common/Page';
-import DurationPicker from '../components/common/DurationPicker';
+import OccupantsField from '../components/declare/OccupantsField';
 import StartField from '../components/declare/StartField';
-import Stepper from '../components/common/Stepper';
-import { useHome, useRefreshOnFocus } from '../hooks/useHome';
+import Summary from '../components/declare/Summary';
 import { useDeclareForm } from '../hooks/useDeclareForm';
+import { useRefreshOnFocus } from '../hooks/useRefresh';
 import strings from '../i18n/strings';
-import { serverNow } from '../services/serverClock';
-import { toast } from '../services/toast';
-import styles from '../styles/DeclareScreen.styles';
-import { colors } from '../theme/theme';
-import { platesOf, vehicleCaption } from '../utils/format';
+import { vehicleCaption } from '../utils/format';
 
 const words = strings.declare;
 const QUICK_MINUTES = [30, 60, 120, 240];
 
 export default function DeclareScreen({ navigation, route }) {
-  const { isScheduled } = route.params;
-  const { corridor, offline } = useHome();
+  const { isScheduled, changing } = route.params;
+  const { form, plan, now, corridor, canWrite, change, tick, confirm } = useDeclareForm(
+    route.params,
+  );
   // Never part of the draft: each declaration is attested afresh.
   const [isAttested, setAttested] = useState(false);
-  const { form, plan, now, change, confirm } = useDeclareForm(isScheduled, ({ startAt }) => {
-    toast(words.done(corridor.dayAndTime(startAt, serverNow())));
-    if (navigation.isFocused()) navigation.goBack();
-  });
-  const { trip, errors } = plan;
-  const chosenIds = plan.vehicles.map(({ id }) => id);
   useRefreshOnFocus();
+  useEffect(() => {
+    if (confirm.isDone) navigation.goBack();
+  }, [confirm.isDone, navigation]);
 
-  const choose = (id) => (isOn) =>
-    change({ vehicleIds: isOn ? [...chosenIds, id] : chosenIds.filter((other) => other !== id) });
+  function drawOption(option) {
+    const { vehicle, obstacle, caption } = option;
+    const isTicked = form.vehicleIds.includes(vehicle.id);
+    return (
+      <Choice
+        key={vehicle.id}
+        label={vehicle.plate}
+        caption={obstacle ?? (isTicked ? undefined : caption) ?? vehicleCaption(vehicle)}
+        value={isTicked}
+        disabled={Boolean(obstacle) && !isTicked}
+        onChange={(isOn) => tick(option, isOn)}
+      />
+    );
+  }
 
   const footer = (
     <>
-      <AppText testID="summary" kind="note" color={colors.tealDark} center>
-        <AppText kind="strong" color={colors.tealDark}>
-          {trip
-            ? words.window(
-                corridor.dayTimeAndZone(trip.startAt, now),
-                corridor.dayTimeAndZone(trip.endAt, now),
-              )
-            : errors.vehicles || words.fixFirst}
-        </AppText>
-        {trip && `\n${words.who(platesOf(plan), trip.request.occupants)}`}
-      </AppText>
+      <Summary {...{ plan, now, corridor }} />
       <WriteFailure error={confirm.error} />
       <Choice label={words.attest} value={isAttested} onChange={setAttested} />
       <Button
         label={strings.common.confirm}
         icon="checkmark-circle"
-        disabled={!trip || !isAttested || offline}
+        disabled={!plan.ready || !isAttested || !canWrite}
         busy={confirm.busy}
         onPress={confirm.run}
       />
     </>
   );
 
+  const purpose = changing ? 'changeTime' : isScheduled ? 'schedule' : 'declare';
   return (
     <Page
-      title={isScheduled ? strings.home.schedule : strings.home.declare}
+      title={strings.actions[purpose]}
       subtitle={isScheduled ? words.scheduleIntro : words.nowIntro}
       onBack={navigation.goBack}
       footer={footer}
     >
-      <Labelled label={words.vehicles}>
-        {plan.options.map(({ vehicle, obstacle }) => (
-          <Choice
-            key={vehicle.id}
-            label={vehicle.plate}
-            caption={obstacle ?? vehicleCaption(vehicle)}
-            value={chosenIds.includes(vehicle.id)}
-            disabled={Boolean(obstacle)}
-            onChange={choose(vehicle.id)}
-          />
-        ))}
+      <Notice icon="document-text-outline">{form.note}</Notice>
+      <Labelled label={words.vehicles} error={plan.errors.vehicles}>
+        {plan.options.map(drawOption)}
       </Labelled>
       {isScheduled && (
         <StartField
           {...{ now, corridor }}
           start={form.start}
-          error={errors.start}
+          error={plan.errors.start}
+          offersNow={Boolean(changing)}
           onChange={(start) => change({ start })}
         />
       )}
@@ -103,29 +89,11 @@ export default function DeclareScreen({ navigation, route }) {
         max={MAX_TRIP_MINUTES}
         onChange={(durationMinutes) => change({ durationMinutes })}
       />
-      <Labelled
-        label={words.occupants}
-        hint={!errors.occupants && words.occupantsHint}
-        error={errors.occupants}
-      >
-        <Stepper
-          name={words.people}
-          value={Math.round(Number(form.occupants)) || 0}
-          min={MIN_OCCUPANTS}
-          max={MAX_OCCUPANTS}
-          onChange={(count) => change({ occupants: String(count) })}
-        >
-          <TextInput
-            aria-label={words.occupants}
-            inputMode="numeric"
-            returnKeyType="done"
-            selectTextOnFocus
-            value={form.occupants}
-            onChangeText={(occupants) => change({ occupants })}
-            style={styles.count}
-          />
-        </Stepper>
-      </Labelled>
+      <OccupantsField
+        value={form.occupants}
+        error={plan.errors.occupants}
+        onChange={(occupants) => change({ occupants })}
+      />
     </Page>
   );
 }

@@ -10,17 +10,17 @@ import styles from '../styles/HistoryScreen.styles';
 
 export default function HistoryScreen() {
   const [chosen, setChosen] = useState({
-    vehicleId: HISTORY_FILTERS.vehicleId.all,
+    vehicle: HISTORY_FILTERS.vehicle.all,
     month: HISTORY_FILTERS.month.all,
   });
   const [editing, setEditing] = useState(null);
-  const filters = { vehicleId: chosen.vehicleId.value, month: chosen.month.value };
+  const filters = { ...chosen.vehicle.query, ...chosen.month.query };
 
-  const buttons = Object.entries(chosen).map(([name, { label, value }]) => ({
+  const buttons = Object.entries(chosen).map(([name, { label, query }]) => ({
     key: name,
     label,
     icon: HISTORY_FILTERS[name].icon,
-    look: value ? 'solid' : 'outline',
+    look: query ? 'solid' : 'outline',
     onPress: () => setEditing(name),
   }));
   const header = (

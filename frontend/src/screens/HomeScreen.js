@@ -1,105 +1,148 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import ButtonRow from '../components/common/ButtonRow';
 import Discs from '../components/common/Discs';
+import Failure from '../components/common/Failure';
+import OfflineBanner from '../components/common/OfflineBanner';
 import CancelSheet from '../components/home/CancelSheet';
+import CardList from '../components/home/CardList';
 import DemoSheet from '../components/home/DemoSheet';
 import ExtendSheet from '../components/home/ExtendSheet';
 import Greeting from '../components/home/Greeting';
-import LargeCard from '../components/home/LargeCard';
-import VehicleRow from '../components/home/VehicleRow';
-import OfflineBanner from '../components/common/OfflineBanner';
+import HomeFooter from '../components/home/HomeFooter';
+import UsualTrips from '../components/home/UsualTrips';
+import ReminderOffer from '../components/reminders/ReminderOffer';
 import VehiclesPlaceholder from '../components/vehicles/VehiclesPlaceholder';
 import { useAction } from '../hooks/useAction';
 import { useAnnouncements } from '../hooks/useAnnouncements';
-import { useHome, useRefreshOnFocus } from '../hooks/useHome';
-import { useStatusNow } from '../hooks/useServerNow';
+import { useBrowserBack } from '../hooks/useBrowserBack';
+import { useChosenCard } from '../hooks/useChosenCard';
+import { useRefreshOnFocus } from '../hooks/useRefresh';
+import { useHomeNow } from '../hooks/useServerNow';
 import { useTextScale } from '../hooks/useTextScale';
+import { useDraft, useProgram, useUserData, useUsualTrips } from '../hooks/useUserData';
 import strings from '../i18n/strings';
+import { useReminderStore } from '../services/reminders';
+import { openWebsite } from '../services/website';
 import styles from '../styles/HomeScreen.styles';
 import { colors } from '../theme/theme';
 import { describeHome } from '../utils/homeCards';
+import { nextUsualTrips } from '../utils/usualTrips';
+
+const OFFER_HEIGHT = 170;
+
+const canDeclare = ({ actions }) => actions.some(({ name }) => name === 'declare');
 
 export default function HomeScreen({ navigation }) {
-  const { home, corridor, offline, sync } = useHome();
-  const now = useStatusNow();
-  const insets = useSafeAreaInsets();
-  const { isLarge } = useTextScale();
-  const pull = useAction(sync.refresh);
+  const { sync } = useUserData();
+  const { program } = useProgram();
+  const { usualTrips, lastUsed } = useUsualTrips();
+  const context = useHomeNow();
+  const { home, now, corridor, canWrite } = context;
+  const [cards, chooseCard] = useChosenCard(home ? describeHome(context, lastUsed) : []);
   const [sheet, setSheet] = useState({});
-  const cards = home ? describeHome(home, now, { corridor, offline }) : [];
+  const pull = useAction(sync.refresh);
+  const tollWebsite = useAction(() => openWebsite(program.websiteUrl));
+  const insets = useSafeAreaInsets();
+  const { isLarge, isShort } = useTextScale();
+  const isCramped = isShort || isLarge;
+  const scroller = useRef(null);
   useRefreshOnFocus();
   useAnnouncements(cards);
 
-  // A sheet follows its declaration as it is now, and goes if another phone cancels it.
-  const changing = home?.declarations.find(
-    ({ id, cancelledAt }) => id === sheet.id && cancelledAt === null,
-  );
+  const [large] = cards;
+  const isAnyLive = cards.some(({ isLive }) => isLive);
+  const hasDeclared = Boolean(useDraft().lastDuration) && isAnyLive;
+  const offersReminders = useReminderStore(({ setting }) => setting === 'notAsked') && hasDeclared;
   const closeSheet = () => setSheet({});
+  useBrowserBack(Boolean(sheet.name), closeSheet);
+  const openForm = (params) => navigation.navigate('Declare', params);
 
-  function drawCard(card) {
-    const { vehicle, declarationId: id, state } = card;
-    const Card = card.countdown ? LargeCard : VehicleRow;
-    const destination =
-      (id && ['Declaration', { id }]) ||
-      (state === 'unverified' && ['VehicleForm', { id: vehicle.id }]);
-    function openSheet(kind) {
-      setSheet({ kind, id });
+  function act(name, minutes) {
+    const { vehicle, declaration } = large;
+    if (name === 'tollWebsite') tollWebsite.run();
+    else if (name === 'openVehicle') navigation.navigate('VehicleForm', { id: vehicle.id });
+    else if (name === 'changeTime') openForm({ isScheduled: true, changing: declaration });
+    else if (name === 'declare' || name === 'schedule') {
+      openForm({ isScheduled: name === 'schedule', vehicleId: vehicle.id });
+    } else {
+      setSheet({ name, declaration, minutes });
       sync.refresh();
     }
-    return (
-      <Card
-        key={vehicle.id}
-        card={card}
-        onOpen={destination ? () => navigation.navigate(...destination) : undefined}
-        onAction={openSheet}
-      />
-    );
   }
 
-  const declareButton = (label, icon, look, isScheduled) => ({
-    ...{ label, icon, look },
-    disabled: offline,
-    onPress: () => navigation.navigate('Declare', { isScheduled }),
-  });
-  const footer = cards.length > 0 && (
-    <ButtonRow
-      style={!isLarge && styles.footer}
-      buttons={[
-        declareButton(strings.home.declare, 'people', 'solid', false),
-        declareButton(strings.home.schedule, 'calendar-outline', 'outline', true),
-      ]}
+  function opener({ state, declaration }) {
+    if (state === 'unverified') return () => act('openVehicle');
+    const id = declaration?.id;
+    return id && (() => navigation.navigate('Declaration', { id }));
+  }
+
+  function enlarge(vehicleId) {
+    chooseCard(vehicleId);
+    scroller.current.scrollTo({ y: 0, animated: false });
+  }
+
+  const book = ({ vehicle, ...usualTrip }) =>
+    openForm({ isScheduled: true, vehicleId: vehicle.id, usualTrip });
+
+  const greeting = <Greeting onDemo={() => setSheet({ name: 'demo' })} />;
+  const footer = large && (isAnyLive || !canDeclare(large)) && (
+    <HomeFooter
+      {...{ cards, canWrite }}
+      style={!isCramped && styles.fixedFooter}
+      onAction={(name) =>
+        openForm({
+          isScheduled: name === 'schedule',
+          vehicleId: canDeclare(large) ? large.vehicle.id : undefined,
+        })
+      }
     />
   );
-  const greeting = <Greeting now={now} onDemo={() => setSheet({ kind: 'demo' })} />;
 
-  // Under large text the cards get the whole screen, and the greeting and footer follow them.
+  // Where room is short the cards come first, and the footer scrolls with them.
   return (
     <View role="main" style={[styles.screen, { paddingTop: insets.top }]}>
       <Discs color={colors.discOnWhite} />
-      <View style={styles.top}>
-        {!isLarge && greeting}
-        <OfflineBanner />
-      </View>
+      <OfflineBanner style={styles.banner} />
       <ScrollView
-        contentContainerStyle={styles.cards}
+        ref={scroller}
+        contentContainerStyle={styles.content}
         refreshControl={<RefreshControl refreshing={pull.busy} onRefresh={pull.run} />}
       >
-        <VehiclesPlaceholder failureTitle={strings.home.failed}>
-          {cards.map(drawCard)}
-        </VehiclesPlaceholder>
-        {isLarge && footer}
+        {!isLarge && greeting}
+        {large ? (
+          <CardList
+            cards={cards}
+            actions={footer && canDeclare(large) ? [] : large.actions}
+            onOpen={opener(large)}
+            onAction={act}
+            onChoose={enlarge}
+            roomBelow={offersReminders ? OFFER_HEIGHT : 0}
+          />
+        ) : (
+          <VehiclesPlaceholder failureTitle={strings.home.failed} />
+        )}
+        <Failure error={tollWebsite.error} />
+        {hasDeclared && <ReminderOffer />}
+        {isCramped && footer}
+        <UsualTrips
+          {...{ now, corridor }}
+          trips={cards
+            .filter(canDeclare)
+            .flatMap(({ vehicle }) => nextUsualTrips(vehicle, usualTrips, now, corridor))}
+          disabled={!canWrite}
+          onBook={book}
+        />
         {isLarge && greeting}
       </ScrollView>
-      {!isLarge && footer}
-      {changing && sheet.kind === 'extend' && (
-        <ExtendSheet declaration={changing} onClose={closeSheet} />
+      {!isCramped && footer}
+      {sheet.name === 'extend' && (
+        <ExtendSheet opened={sheet.declaration} firstMinutes={sheet.minutes} onClose={closeSheet} />
       )}
-      {changing && sheet.kind === 'cancel' && (
-        <CancelSheet declaration={changing} onClose={closeSheet} />
+      {sheet.name === 'cancel' && <CancelSheet opened={sheet.declaration} onClose={closeSheet} />}
+      {sheet.name === 'demo' && (
+        <DemoSheet declaration={large?.declaration} now={now} onClose={closeSheet} />
       )}
-      {sheet.kind === 'demo' && <DemoSheet onClose={closeSheet} />}
     </View>
   );
 }

@@ -1,16 +1,15 @@
 import AccountForm from '../components/account/AccountForm';
-import { useHome } from '../hooks/useHome';
+import { useProfile } from '../hooks/useUserData';
 import strings from '../i18n/strings';
 
 export default function NameAndPhoneScreen() {
-  const { user } = useHome();
+  const { user } = useProfile();
   return (
     <AccountForm
       title={strings.account.details}
-      doneMessage={strings.account.saved}
-      initial={{ name: user.name, phone: user.phone }}
-      // A toll-website user starts with no number, and need not give one.
-      prepare={({ name, phone }) => (phone === user.phone ? { name } : { name, phone })}
+      kind="changeNameAndPhone"
+      onlyChanges
+      stored={{ name: user.name, phone: user.phone }}
       fields={{
         name: { label: strings.register.name, kind: 'name' },
         phone: { label: strings.register.phone, kind: 'phone' },

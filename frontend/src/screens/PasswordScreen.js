@@ -7,8 +7,8 @@ export default function PasswordScreen() {
   return (
     <AccountForm
       title={words.changePassword}
-      doneMessage={words.passwordChanged}
-      initial={{ currentPassword: '', newPassword: '' }}
+      kind="changePassword"
+      stored={{ currentPassword: '', newPassword: '' }}
       fields={{
         currentPassword: { label: words.currentPassword, kind: 'password' },
         newPassword: {

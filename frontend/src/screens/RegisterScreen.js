@@ -15,7 +15,7 @@ const words = strings.register;
 export default function RegisterScreen({ navigation }) {
   const { enter } = useAuth();
   const form = useForm({
-    initial: { name: '', email: '', password: '', phone: '', acceptTerms: false },
+    stored: { name: '', email: '', password: '', phone: '', acceptTerms: false },
     schema: registration,
     send: async (details) => enter(await api.register(details), { justRegistered: true }),
   });
@@ -32,9 +32,9 @@ export default function RegisterScreen({ navigation }) {
       />
       <Field label={words.phone} kind="phone" {...form.field('phone')} />
       <Terms {...form.field('acceptTerms')} />
-      <Failure error={form.error} />
+      <Failure error={form.error} ifUnanswered={words.unanswered} />
       <Button label={words.submit} icon="person-add" busy={form.busy} onPress={form.submit} />
-      <LeaveGuard isDirty={form.isDirty} />
+      <LeaveGuard form={form} />
     </Page>
   );
 }

@@ -1,6 +1,7 @@
 import { passwordLogin } from '@hov-declare/core/requests';
 import { useEffect, useEffectEvent } from 'react';
 import Button from '../components/common/Button';
+import ButtonRow from '../components/common/ButtonRow';
 import Failure from '../components/common/Failure';
 import Field from '../components/common/Field';
 import Notice from '../components/common/Notice';
@@ -15,11 +16,11 @@ import { tones } from '../theme/theme';
 
 const words = strings.signIn;
 
-export default function SignInScreen({ navigation }) {
+export default function SignInScreen({ navigation, route }) {
   const { status, byFace, problem, enter, unlock } = useAuth();
   const unlocking = useAction(unlock);
   const form = useForm({
-    initial: { email: '', password: '' },
+    stored: { email: route.params?.email ?? '', password: '' },
     schema: passwordLogin,
     send: async (login) => enter(await api.signIn(login)),
   });
@@ -30,13 +31,18 @@ export default function SignInScreen({ navigation }) {
     offerFaceCheck();
   }, []);
 
+  const link = (label, screen) => ({
+    label,
+    look: 'bare',
+    onPress: () => navigation.navigate(screen),
+  });
   return (
     <Page
       title={strings.common.appName}
       subtitle={words.tagline}
       emblem={<IconCircle icon="people" size={64} />}
     >
-      <Notice role="alert" tone={tones.warning} icon="alert-circle">
+      <Notice isAlert tone={tones.warning} icon="alert-circle">
         {problem}
       </Notice>
       <Field label={words.email} kind="email" {...form.field('email')} />
@@ -58,12 +64,8 @@ export default function SignInScreen({ navigation }) {
         icon="globe-outline"
         onPress={() => navigation.navigate('TollSignIn')}
       />
-      <Button
-        compact
-        look="bare"
-        label={words.register}
-        icon="person-add-outline"
-        onPress={() => navigation.navigate('Register')}
+      <ButtonRow
+        buttons={[link(words.register, 'Register'), link(words.forgot, 'ResetPassword')]}
       />
     </Page>
   );

@@ -3,25 +3,31 @@ import { useState } from 'react';
 import Button from '../components/common/Button';
 import Failure from '../components/common/Failure';
 import Field from '../components/common/Field';
+import Notice from '../components/common/Notice';
 import Page from '../components/common/Page';
 import Terms from '../components/signIn/Terms';
 import { useAuth } from '../context/AuthContext';
 import { useForm } from '../hooks/useForm';
 import strings from '../i18n/strings';
 import { api } from '../services/api';
+import { tones } from '../theme/theme';
 
 const words = strings.signIn;
 
 export default function TollSignInScreen({ navigation }) {
   const { enter } = useAuth();
-  // Only the server knows whether this is the login's first use.
-  const [needsTerms, setNeedsTerms] = useState(false);
+  // Only the server knows whether this is the login's first use, and if it has an account already.
+  const [firstUse, setFirstUse] = useState(null);
   const form = useForm({
-    initial: { username: '', password: '', acceptTerms: false },
+    stored: { username: '', password: '', acceptTerms: false },
     schema: tollLogin,
     async send(login) {
-      const session = await api.tollSignIn(login).catch((error) => {
-        if (error.code === 'terms_required') setNeedsTerms(true);
+      // Terms that were agreed for another login must not make an account unasked.
+      const acceptTerms = login.acceptTerms && login.username === firstUse?.username;
+      const session = await api.tollSignIn({ ...login, acceptTerms }).catch((error) => {
+        if (error.code === 'terms_required') {
+          setFirstUse({ username: login.username, email: error.existingEmail });
+        }
         throw error;
       });
       await enter(session);
@@ -32,9 +38,33 @@ export default function TollSignInScreen({ navigation }) {
     <Page title={words.tollTitle} subtitle={words.tollIntro} onBack={navigation.goBack}>
       <Field label={words.username} kind="username" {...form.field('username')} />
       <Field label={words.password} kind="password" {...form.field('password')} />
-      {needsTerms && <Terms {...form.field('acceptTerms')} />}
+      {firstUse?.email && (
+        <>
+          <Notice isAlert tone={tones.warning} title={words.existingTitle}>
+            {words.existing(firstUse.email)}
+          </Notice>
+          <Button
+            label={words.useExisting}
+            onPress={() => navigation.popTo('SignIn', { email: firstUse.email })}
+          />
+          <Button
+            look="outline"
+            label={words.resetExisting}
+            onPress={() => navigation.navigate('ResetPassword', { username: firstUse.username })}
+          />
+        </>
+      )}
+      {firstUse && (
+        <Terms {...form.field('acceptTerms')} {...(firstUse.email && { error: undefined })} />
+      )}
       <Failure error={form.error} />
-      <Button label={words.submit} icon="log-in-outline" busy={form.busy} onPress={form.submit} />
+      <Button
+        label={words.submit}
+        icon="log-in-outline"
+        look={firstUse?.email ? 'outline' : 'solid'}
+        busy={form.busy}
+        onPress={form.submit}
+      />
     </Page>
   );
 }

@@ -8,14 +8,16 @@ import Page from '../components/common/Page';
 import Row from '../components/common/Row';
 import StatusBadge from '../components/common/StatusBadge';
 import VehiclesPlaceholder from '../components/vehicles/VehiclesPlaceholder';
-import { useHome, useRefreshOnFocus } from '../hooks/useHome';
+import { useRefreshOnFocus } from '../hooks/useRefresh';
+import { useConnection, useHome } from '../hooks/useUserData';
 import strings from '../i18n/strings';
 import { vehicleCaption } from '../utils/format';
 
 const words = strings.vehicles;
 
 export default function VehiclesScreen({ navigation }) {
-  const { home, offline } = useHome();
+  const { home } = useHome();
+  const { canWrite } = useConnection();
   const vehicles = home?.vehicles ?? [];
   const isAtLimit = vehicles.length >= MAX_VEHICLES;
   useRefreshOnFocus();
@@ -26,7 +28,7 @@ export default function VehiclesScreen({ navigation }) {
       <Button
         label={words.add}
         icon="add-circle"
-        disabled={isAtLimit || offline}
+        disabled={isAtLimit || !canWrite}
         onPress={() => navigation.navigate('VehicleForm')}
       />
     </>
@@ -39,21 +41,20 @@ export default function VehiclesScreen({ navigation }) {
       footer={footer}
     >
       <OfflineBanner />
-      <VehiclesPlaceholder failureTitle={words.failed}>
-        {vehicles.map((vehicle) => (
-          <Row
-            key={vehicle.id}
-            icon="car-sport"
-            role="link"
-            title={`${vehicle.plate} · ${vehicle.plateState}`}
-            caption={vehicleCaption(vehicle)}
-            onPress={() => navigation.navigate('VehicleForm', { id: vehicle.id })}
-          >
-            <StatusBadge verification={vehicle.verification} />
-            {!isVerified(vehicle) && <AppText kind="note">{unverifiedReason(vehicle)}</AppText>}
-          </Row>
-        ))}
-      </VehiclesPlaceholder>
+      {vehicles.length === 0 && <VehiclesPlaceholder failureTitle={words.failed} />}
+      {vehicles.map((vehicle) => (
+        <Row
+          key={vehicle.id}
+          icon="car-sport"
+          role="link"
+          title={`${vehicle.plate} · ${vehicle.plateState}`}
+          caption={vehicleCaption(vehicle)}
+          onPress={() => navigation.navigate('VehicleForm', { id: vehicle.id })}
+        >
+          <StatusBadge verification={vehicle.verification} />
+          {!isVerified(vehicle) && <AppText kind="note">{unverifiedReason(vehicle)}</AppText>}
+        </Row>
+      ))}
     </Page>
   );
 }

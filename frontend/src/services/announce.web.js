@@ -15,3 +15,6 @@ export function announce(text) {
   clearTimeout(timer);
   timer = setTimeout(() => region.replaceChildren(), SPOKEN_WITHIN_MS);
 }
+
+/** A browser speaks an element with the alert role by itself. */
+export function announceAlert() {}

@@ -2,14 +2,15 @@ import { SECOND } from '@hov-declare/core/limits';
 import axios from 'axios';
 import strings from '../i18n/strings';
 import { apiAddress } from './apiAddress';
+import { ExpectedError } from './errors';
 import { startClockSample } from './serverClock';
 import { createSignal } from './signal';
 
-/** A call that failed. If it is `unanswered`, a write may or may not have been stored. */
-class ApiError extends Error {
-  constructor(status, { code, message = strings.common.unreachable, field } = {}) {
+/** A call that failed, with the refusal's fields. If `unanswered`, a write may have been stored. */
+class ApiError extends ExpectedError {
+  constructor(status, { message = strings.common.unreachable, ...refusal } = {}) {
     super(message);
-    Object.assign(this, { status, code, field, unanswered: status === 0 || status >= 500 });
+    Object.assign(this, refusal, { status, unanswered: status === 0 || status >= 500 });
   }
 }
 
@@ -53,31 +54,29 @@ http.interceptors.response.use(
     if (status >= 300) throw new ApiError(status, data);
     return { data, serverTime };
   },
-  () => Promise.reject(new ApiError(0)),
+  (error) => Promise.reject(axios.isAxiosError(error) ? new ApiError(0) : error),
 );
 
 const dataOf = async (reply) => (await reply).data;
-const once = (key) => ({ headers: { 'idempotency-key': key } });
 
-/** Writes that change Home resolve to `{ data, serverTime }`; the other calls to their data. */
 export const api = {
-  program: () => dataOf(http.get('/program')),
   register: (form) => dataOf(http.post('/auth/register', form)),
   signIn: (form) => dataOf(http.post('/auth/sign-in', form)),
   tollSignIn: (form) => dataOf(http.post('/auth/toll-sign-in', form)),
+  resetPassword: (form) => dataOf(http.post('/auth/reset-password', form)),
   signOut: () => dataOf(http.post('/auth/sign-out', {})),
+
+  program: () => dataOf(http.get('/program')),
   account: () => dataOf(http.get('/account')),
-  changeAccount: (changes) => dataOf(http.patch('/account', changes)),
-  deleteAccount: () => dataOf(http.delete('/account')),
   home: () => dataOf(http.get('/home')),
+  usualTrips: () => dataOf(http.get('/declarations/usual')),
   history: (params) => dataOf(http.get('/declarations', { params })),
   historyFilters: () => dataOf(http.get('/declarations/filters')),
   declaration: (id) => dataOf(http.get(`/declarations/${id}`)),
   setDemoClock: (now) => dataOf(http.put('/demo/clock', { now })),
 
-  addVehicle: (form) => http.post('/vehicles', form),
-  changeVehicle: (id, changes) => http.patch(`/vehicles/${id}`, changes),
-  deleteVehicle: (id) => http.delete(`/vehicles/${id}`),
-  declare: (trip, key) => http.post('/declarations', trip, once(key)),
-  changeDeclaration: (id, change, key) => http.patch(`/declarations/${id}`, change, once(key)),
+  // These three serve the writer, and resolve to `{ data, serverTime }`.
+  write: (key, request) => http.request({ ...request, headers: { 'idempotency-key': key } }),
+  settle: (key) => http.post(`/writes/${encodeURIComponent(key)}/settle`, {}),
+  written: (key) => http.get(`/writes/${encodeURIComponent(key)}`),
 };

@@ -13,8 +13,10 @@ const PROBLEMS = {
   passcode_not_set: words.missing,
 };
 
-export const canCheckFace = async () =>
-  (await LocalAuthentication.hasHardwareAsync()) && LocalAuthentication.isEnrolledAsync();
+export const canCheckFace = () =>
+  LocalAuthentication.hasHardwareAsync()
+    .then((hasHardware) => hasHardware && LocalAuthentication.isEnrolledAsync())
+    .catch(() => false);
 
 /** Asks for the user's face. Resolves to null if it passes, or else to what went wrong. */
 export async function faceProblem() {

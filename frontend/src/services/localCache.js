@@ -1,69 +1,48 @@
-import { createCorridor } from '@hov-declare/core/corridor';
-import AsyncStorage from '@react-native-async-storage/async-storage';
-
-// A change to what is saved needs a new version, and a migration from this one.
-const VERSION = 1;
-const PREFIX = 'hov-declare/user/';
-
-// ── Shape ──
-// Checked by hand, so that launch does not wait for the schema library to load.
-
-const text = (value) => typeof value === 'string';
-const number = Number.isFinite;
-const maybe = (fits) => (value) => value === null || value === undefined || fits(value);
-const listOf = (fits) => (value) => Array.isArray(value) && value.every(fits);
-const shape = (fields) => (value) =>
-  Object.entries(fields).every(([name, fits]) => fits(value?.[name]));
-
-const pair = { id: text, plate: text, transponderNumber: text };
-const window = { startAt: number, endAt: number };
-const isWhole = shape({
-  version: (version) => version === VERSION,
-  offset: number,
-  user: maybe(shape({ name: text, email: text, phone: text })),
-  program: maybe(shape({ timeZone: text, zoneNames: Boolean })),
-  home: maybe(
-    shape({
-      asOf: number,
-      vehicles: listOf(shape({ ...pair, verification: text, nickname: maybe(text) })),
-      otherCover: listOf(shape(window)),
-      declarations: listOf(
-        shape({
-          ...window,
-          createdAt: number,
-          cancelledAt: (value) => value === null || number(value),
-          vehicles: listOf(shape(pair)),
-          extensions: listOf(shape({ at: number, oldEndAt: number, newEndAt: number })),
-        }),
-      ),
-    }),
-  ),
-  draft: maybe(
-    shape({ vehicleIds: maybe(listOf(text)), occupants: text, durationMinutes: number }),
-  ),
-  lastDuration: maybe(number),
-});
-
-// ── Storage ──
 // The server holds the truth, so a cache that cannot be read or written is simply done without.
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createUserStores } from '../stores/userStores';
+import { CACHE_FIELDS, CACHE_VERSION, parseCache } from './cacheFormat';
+import { currentOffset, restoreOffset } from './serverClock';
 
+const PREFIX = 'hov-declare/user/';
 const ignore = () => {};
 
-/** What was saved for this user, with its `corridor`, or `{}` if nothing whole was. */
-export async function readCache(userId) {
+/** A user's stores, as this phone last saved them. They are empty if nothing whole was saved. */
+export async function loadStores(userId) {
   try {
-    const saved = JSON.parse(await AsyncStorage.getItem(PREFIX + userId));
-    if (!isWhole(saved) || (saved.home && !saved.program)) return {};
-    return { ...saved, corridor: saved.program && createCorridor(saved.program) };
+    const saved = parseCache(JSON.parse(await AsyncStorage.getItem(PREFIX + userId)));
+    const stores = createUserStores({ ...saved, home: saved.program && saved.home });
+    restoreOffset(saved.offset);
+    return stores;
   } catch {
-    return {};
+    return createUserStores({});
   }
 }
 
-export const writeCache = (userId, saved) =>
-  AsyncStorage.setItem(PREFIX + userId, JSON.stringify({ ...saved, version: VERSION })).catch(
-    ignore,
-  );
+/** Saves the stores after each change, until `stop`. `saved()` resolves once they are on disk. */
+export function keepCached(userId, stores) {
+  let saving;
+  let isQueued = false;
+  let isStopped = false;
+
+  function save() {
+    isQueued = false;
+    if (isStopped) return undefined;
+    const states = Object.values(stores).map((store) => store.getState());
+    const held = Object.assign({ version: CACHE_VERSION, offset: currentOffset() }, ...states);
+    const kept = Object.fromEntries(CACHE_FIELDS.map((name) => [name, held[name]]));
+    return AsyncStorage.setItem(PREFIX + userId, JSON.stringify(kept)).catch(ignore);
+  }
+
+  // Changes that are made together are saved together.
+  function queueSave() {
+    if (!isQueued) saving = Promise.resolve().then(save);
+    isQueued = true;
+  }
+
+  for (const store of Object.values(stores)) store.subscribe(queueSave);
+  return { saved: () => saving, stop: () => void (isStopped = true) };
+}
 
 /** Removes every user's cache and draft, except those of `keptUserId`. */
 export const clearCaches = (keptUserId) =>

@@ -1,8 +1,16 @@
-/** Secrets, for as long as this browser tab is open. */
+/** The sign-in, kept beside the cache so that the two come and go together. */
 export const secretStorage = {
-  read: async (key) => sessionStorage.getItem(key),
-  write: async (key, value) => sessionStorage.setItem(key, value),
-  remove: async (key) => sessionStorage.removeItem(key),
-  // Nothing in a tab outlives an install.
-  clearIfFirstRun: async () => {},
+  read: async (key) => localStorage.getItem(key),
+  write: async (key, value) => localStorage.setItem(key, value),
+  remove: async (key) => localStorage.removeItem(key),
+
+  async prepare(keys) {
+    // Release 1.0.0 kept the sign-in with its tab.
+    for (const key of keys.filter((name) => sessionStorage.getItem(name) !== null)) {
+      localStorage.setItem(key, sessionStorage.getItem(key));
+      sessionStorage.removeItem(key);
+    }
+    // Tabs share the sign-in, so when another one ends it, this one starts afresh.
+    window.onstorage = ({ key, oldValue }) => keys[0] === key && oldValue && location.reload();
+  },
 };

@@ -15,7 +15,19 @@ export const clockCorrected = createSignal();
 export const serverNow = () => Date.now() + held.offset;
 
 /** Changes only when the phone's clock is set, or when the phone sleeps. */
-export const clockDrift = () => Date.now() - performance.now();
+const clockDrift = () => Date.now() - performance.now();
+let knownDrift = clockDrift();
+
+/** Emits when the phone's clock has been set, or the phone has slept, since the last reply. */
+export const clockJumped = createSignal();
+
+/** Looks for such a jump, since nothing reports one. */
+export function checkForClockJump() {
+  const hasJumped = Math.abs(clockDrift() - knownDrift) > SECOND;
+  knownDrift = clockDrift();
+  if (hasJumped) clockJumped.emit();
+  return hasJumped;
+}
 
 export const currentOffset = () => held.offset;
 
@@ -37,6 +49,7 @@ export function startClockSample() {
     const fitsHeld = change <= roundTrip / 2 + SECOND;
     if (roundTrip > SLOW_REPLY && held.roundTrip < roundTrip && fitsHeld) return;
 
+    knownDrift = drift;
     held = { offset: change < JITTER ? held.offset : offset, roundTrip, order };
     if (change >= JITTER) clockCorrected.emit();
   };

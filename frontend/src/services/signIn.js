@@ -1,27 +1,33 @@
 // The saved sign-in. Each step resolves to `{ status }`: 'signedOut', 'locked' or 'signedIn'.
 import strings from '../i18n/strings';
 import { setApiToken } from './api';
+import { ExpectedError, nullIfExpected } from './errors';
 import { canCheckFace, faceProblem } from './faceCheck';
-import { createHomeSync } from './homeSync';
-import { clearCaches, readCache } from './localCache';
+import { clearCaches } from './localCache';
+import { clearReminders } from './reminders';
 import { secretStorage } from './secretStorage';
+import { openUserData } from './userData';
 
 const [OWNER, TOKEN, FACE_GATE] = ['hov-declare.owner', 'hov-declare.token', 'hov-declare.face'];
 const KEYS = [OWNER, TOKEN, FACE_GATE];
 const SIGNED_OUT = { status: 'signedOut' };
 
 // A keychain read can fail once, just after the phone is unlocked. That must not sign anyone out.
-const readSecret = (key) => secretStorage.read(key).catch(() => secretStorage.read(key));
-const unreadable = () => ({ status: 'locked', problem: strings.signIn.keychain });
+const readSecret = (key) =>
+  secretStorage
+    .read(key)
+    .catch(() => secretStorage.read(key))
+    .catch(keychainFailed);
+const keychainFailed = () => Promise.reject(new ExpectedError(strings.signIn.keychain));
+const unreadable = (error) => nullIfExpected(error) ?? { status: 'locked', problem: error.message };
 
-async function open(userId, token, known) {
-  const sync = createHomeSync(userId, { ...(await readCache(userId)), ...known });
+async function open(userId, token, user) {
   setApiToken(token);
-  return { status: 'signedIn', sync };
+  return { status: 'signedIn', userData: await openUserData(userId, user) };
 }
 
 async function openSaved(checkFace) {
-  await secretStorage.clearIfFirstRun(KEYS);
+  await secretStorage.prepare(KEYS).catch(keychainFailed);
   const [userId, isGated] = await Promise.all([readSecret(OWNER), readSecret(FACE_GATE)]);
   if (!userId) return SIGNED_OUT;
   if (isGated) {
@@ -57,12 +63,12 @@ async function saveSignIn(user, token) {
 export async function beginSignIn({ token, user }) {
   // If the keychain refuses, the sign-in still lasts until the app is closed.
   await Promise.allSettled([saveSignIn(user, token), clearCaches(user.id)]);
-  return open(user.id, token, { user });
+  return open(user.id, token, user);
 }
 
-export async function endSignIn(sync) {
-  sync.close();
+export async function endSignIn(userData) {
+  userData.close();
   setApiToken(null);
-  await Promise.allSettled([...KEYS.map(secretStorage.remove), clearCaches()]);
+  await Promise.allSettled([...KEYS.map(secretStorage.remove), clearCaches(), clearReminders()]);
   return SIGNED_OUT;
 }

@@ -1,15 +1,10 @@
 // One timer wakes everything that shows the time. It does not run in the background.
 import { SECOND } from '@hov-declare/core/limits';
 import { foregroundChanged, isInForeground } from './foreground';
-import { clockCorrected, clockDrift, serverNow } from './serverClock';
-import { createSignal } from './signal';
+import { checkForClockJump, clockCorrected, serverNow } from './serverClock';
 
 const sleepers = new Set();
 let timer;
-let drift = clockDrift();
-
-/** Emits when the phone's clock has been set, or the phone has slept. */
-export const clockJumped = createSignal();
 
 function arm() {
   clearTimeout(timer);
@@ -28,19 +23,15 @@ function wakeThoseDue(now) {
 }
 
 function beat() {
-  const before = drift;
-  drift = clockDrift();
-  const jumped = Math.abs(drift - before) > SECOND;
-  wakeThoseDue(jumped ? Infinity : serverNow());
-  if (jumped) clockJumped.emit();
+  wakeThoseDue(checkForClockJump() ? Infinity : serverNow());
 }
 
-function startAfresh() {
-  drift = clockDrift();
-  wakeThoseDue(isInForeground() ? Infinity : -Infinity);
-}
-clockCorrected.subscribe(startAfresh);
-foregroundChanged.subscribe(startAfresh);
+const wakeAllInSight = () => wakeThoseDue(isInForeground() ? Infinity : -Infinity);
+clockCorrected.subscribe(wakeAllInSight);
+foregroundChanged.subscribe(() => {
+  if (isInForeground()) checkForClockJump();
+  wakeAllInSight();
+});
 
 /** Calls `wake` once: at server time `at`, or sooner if time itself moves. Returns a cancel. */
 export function wakeAt(at, wake) {

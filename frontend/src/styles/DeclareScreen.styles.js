@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
-import { colors, type } from '../theme/theme';
+import { colors, textStyle } from '../theme/theme';
 
 export default StyleSheet.create({
   count: {
-    ...type.strong,
+    ...textStyle('strong', 2),
     flex: 1,
     alignSelf: 'stretch',
     minWidth: 0,

@@ -3,9 +3,17 @@ import { colors, column } from '../theme/theme';
 
 export default StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.white },
-  top: { ...column, gap: 8, paddingVertical: 8 },
+  banner: { ...column, paddingTop: 8 },
+  content: { ...column, flexGrow: 1, gap: 18, paddingTop: 14, paddingBottom: 14 },
   greeting: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   names: { flex: 1 },
-  cards: { ...column, flexGrow: 1, gap: 12, paddingBottom: 12 },
-  footer: { ...column, paddingVertical: 8 },
+  list: { gap: 12 },
+  book: { paddingHorizontal: 16 },
+  footer: { gap: 4 },
+  fixedFooter: {
+    ...column,
+    paddingVertical: 8,
+    borderTopWidth: 1,
+    borderTopColor: colors.hairline,
+  },
 });

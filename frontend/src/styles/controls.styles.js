@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { colors, radii, sizes, type } from '../theme/theme';
+import { colors, radii, sizes, textStyle } from '../theme/theme';
 
 export default StyleSheet.create({
   // ── Any control ──
@@ -20,14 +20,15 @@ export default StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
-    padding: 6,
+    paddingHorizontal: 8,
+    paddingVertical: 6,
     borderWidth: 1.5,
     borderRadius: radii.control,
   },
   tall: { minHeight: sizes.control },
-  pair: { gap: 10 },
+  buttons: { gap: 10 },
   sideBySide: { flexDirection: 'row' },
-  half: { flexGrow: 1, flexShrink: 1, minWidth: '28%' },
+  share: { flex: 1 },
 
   // ── Fields ──
   labelled: { gap: 8 },
@@ -43,7 +44,7 @@ export default StyleSheet.create({
   faulty: { borderColor: colors.red },
   fixed: { borderColor: colors.hairline, backgroundColor: colors.white },
   input: {
-    ...type.body,
+    ...textStyle('body', 2),
     flex: 1,
     alignSelf: 'stretch',
     minWidth: 0,

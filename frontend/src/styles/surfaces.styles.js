@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { cardShadow, colors, radii, sizes } from '../theme/theme';
+import { cardShadow, colors, column, radii, sizes } from '../theme/theme';
 
 const disc = (size, top, right) => ({
   position: 'absolute',
@@ -20,6 +20,7 @@ export default StyleSheet.create({
     boxShadow: cardShadow,
   },
   row: { flexDirection: 'row', alignItems: 'center', gap: 14, padding: 14 },
+  stackedRow: { flexDirection: 'column', alignItems: 'stretch', gap: 8 },
   rowFooter: { paddingHorizontal: 14, paddingBottom: 14 },
   words: { flex: 1, gap: 3 },
   iconCircle: { alignItems: 'center', justifyContent: 'center', borderRadius: 999 },
@@ -50,6 +51,10 @@ export default StyleSheet.create({
     pointerEvents: 'none',
   },
 
+  outcome: { maxHeight: '45%' },
+  outcomeContent: { ...column, gap: 4, paddingTop: 12, paddingBottom: 4 },
+  dismiss: { alignSelf: 'flex-end' },
+
   // ── In place of content ──
   placeholder: {
     flexGrow: 1,
@@ -62,6 +67,8 @@ export default StyleSheet.create({
 
   // ── Decoration ──
   overlay: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'none' },
-  largeDisc: disc(212, -60, -70),
-  smallDisc: disc(112, -42, 108),
+  fill: { position: 'absolute', inset: 0 },
+  screen: { flex: 1 },
+  largeDisc: disc(190, -112, -50),
+  smallDisc: disc(96, -52, 96),
 });

@@ -16,7 +16,7 @@ export const nextStep = (now, anchor, step) =>
 
 /** "1 h 30 min" */
 export const durationLabel = (minutes) =>
-  strings.common.span(Math.floor(minutes / 60), minutes % 60);
+  strings.common.duration(Math.floor(minutes / 60), minutes % 60);
 
 /** "1 hour 30 minutes", rounded up to the minute. */
 export function spokenDuration(span) {
@@ -26,6 +26,30 @@ export function spokenDuration(span) {
 
 export const platesOf = ({ vehicles }) => vehicles.map(({ plate }) => plate).join(', ');
 
+/** "•••• 4821" */
+export const lastFour = ({ transponderNumber }) => `••••\u00a0${transponderNumber.slice(-4)}`;
+
 /** "Family van · •••• 4821" */
-export const vehicleCaption = ({ nickname, transponderNumber }) =>
-  [nickname, `••••\u00a0${transponderNumber.slice(-4)}`].filter(Boolean).join(' · ');
+export const vehicleCaption = (vehicle) =>
+  [vehicle.nickname, lastFour(vehicle)].filter(Boolean).join(' · ');
+
+/** A declaration's start and end as seen from `now`. Across a clock change, each has its zone. */
+export function startAndEnd({ startAt, endAt }, now, corridor) {
+  const needsZone = corridor.spansClockChange(startAt, endAt, now);
+  return {
+    start: corridor.dayAndStart(startAt, now, needsZone),
+    end: corridor.dayAndTime(endAt, now, needsZone),
+  };
+}
+
+/** The same without their day, for under a date. The end's `zone` is left for the caller to add. */
+export function clockTimes({ startAt, endAt }, corridor) {
+  const startZone = corridor.spansClockChange(startAt, endAt) ? ` ${corridor.zone(startAt)}` : '';
+  return {
+    start: corridor.startClock(startAt) + startZone,
+    end: corridor.clock(endAt),
+    zone: corridor.zone(endAt),
+  };
+}
+
+export const capitalised = (text) => text[0].toUpperCase() + text.slice(1);

@@ -2,8 +2,7 @@ import { extendDeadline, liveUntil, namesTransponder } from '@hov-declare/core/d
 import { MINUTE } from '@hov-declare/core/limits';
 import { describeCard } from './cardState';
 import { nextStep } from './format';
-
-const ORDER = ['active', 'pending', 'scheduled', 'ended', 'none', 'unverified'];
+import { staleFrom, START_WAIT } from './freshness';
 
 /** The declaration that speaks for a vehicle: its live one, or else the last to end. */
 export function declarationFor(vehicle, { declarations, otherCover }, now) {
@@ -18,20 +17,37 @@ export function declarationFor(vehicle, { declarations, otherCover }, now) {
   return candidates.find((declaration) => now < liveUntil(declaration)) ?? candidates.pop();
 }
 
-/** One card per vehicle, the most pressing first. */
-export const describeHome = (home, now, context) =>
-  home.vehicles
-    .map((vehicle) => describeCard(vehicle, declarationFor(vehicle, home, now), now, context))
-    .sort((a, b) => ORDER.indexOf(a.state) - ORDER.indexOf(b.state));
+// A card's group, and its place within the group.
+function rankOf({ state, hasProblem, isLive, declaration, vehicle }, lastUsed) {
+  if (hasProblem) return [0, declaration.endAt];
+  if (state === 'active' || state === 'starting') return [1, declaration.endAt];
+  if (isLive) return [2, declaration.startAt];
+  const usedAt =
+    declaration?.endAt ?? lastUsed.find(({ vehicleId }) => vehicleId === vehicle.id)?.at;
+  return usedAt ? [3, -usedAt] : [4, Number(state === 'unverified')];
+}
+
+/** One card per vehicle, the most pressing first. `context` is as for `describeCard`. */
+export function describeHome(context, lastUsed = []) {
+  const { home, now } = context;
+  return home.vehicles
+    .map((vehicle) => describeCard(vehicle, declarationFor(vehicle, home, now), context))
+    .map((card) => ({ card, rank: rankOf(card, lastUsed) }))
+    .sort((a, b) => a.rank[0] - b.rank[0] || a.rank[1] - b.rank[1])
+    .map(({ card }) => card);
+}
 
 /**
- * The next instant at which anything but a countdown can change. Every threshold is a whole
- * number of minutes from a start or an end, except that extending is still open at its deadline.
+ * The next instant at which anything but a countdown can change. Most thresholds are a whole
+ * number of minutes from a start, an end or midnight.
  */
-export function nextHomeChange({ declarations, otherCover }, now, corridor) {
+export function nextHomeChange({ declarations, otherCover, asOf }, now) {
   const instants = [...declarations, ...otherCover].flatMap((declaration) => [
     nextStep(now, now < declaration.startAt ? declaration.startAt : declaration.endAt, MINUTE),
+    declaration.startAt + START_WAIT,
+    // Extending is still open at its deadline.
     extendDeadline(declaration) + 1,
   ]);
-  return Math.min(corridor.nextMidnight(now), ...instants.filter((instant) => instant > now));
+  const upcoming = [staleFrom(asOf), ...instants].filter((instant) => instant > now);
+  return Math.min(nextStep(now, 0, MINUTE), ...upcoming);
 }

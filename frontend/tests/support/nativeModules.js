@@ -12,6 +12,7 @@ jest.mock('@expo/vector-icons/Ionicons', () => () => null);
 jest.mock('expo-web-browser', () => ({
   openBrowserAsync: jest.fn(async () => ({ type: 'opened' })),
 }));
+jest.mock('expo-notifications', () => jest.requireActual('./notificationsMock'));
 jest.mock('expo-network', () => ({ addNetworkStateListener: jest.fn(() => ({ remove() {} })) }));
 
 jest.mock('expo-secure-store', () => {

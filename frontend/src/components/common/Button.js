@@ -1,7 +1,7 @@
 import { ActivityIndicator } from 'react-native';
 import styles from '../../styles/controls.styles';
 import { tones } from '../../theme/theme';
-import AppText from './AppText';
+import AppText, { MaxTextScale } from './AppText';
 import Icon from './Icon';
 import Tappable from './Tappable';
 
@@ -35,9 +35,11 @@ export default function Button({
       ) : (
         icon && <Icon name={icon} color={ink} />
       )}
-      <AppText kind="strong" color={ink} center>
-        {label}
-      </AppText>
+      <MaxTextScale value={2}>
+        <AppText kind="strong" color={ink} center>
+          {label}
+        </AppText>
+      </MaxTextScale>
     </Tappable>
   );
 }

@@ -3,13 +3,19 @@ import { useTextScale } from '../../hooks/useTextScale';
 import styles from '../../styles/controls.styles';
 import Button from './Button';
 
-/** Buttons side by side, or stacked when text is large. */
+/** Buttons of equal width side by side, or stacked when text is large. */
 export default function ButtonRow({ buttons, style }) {
-  const { isLarge } = useTextScale();
+  const { isLarge, isNarrow } = useTextScale();
   return (
-    <View style={[styles.pair, !isLarge && styles.sideBySide, style]}>
-      {buttons.filter(Boolean).map(({ key, ...button }) => (
-        <Button key={key ?? button.label} compact style={!isLarge && styles.half} {...button} />
+    <View style={[styles.buttons, !isLarge && styles.sideBySide, style]}>
+      {buttons.map(({ key, icon, ...button }) => (
+        <Button
+          key={key ?? button.label}
+          compact
+          icon={isNarrow ? undefined : icon}
+          style={!isLarge && styles.share}
+          {...button}
+        />
       ))}
     </View>
   );

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import styles from '../../styles/controls.styles';
 import { colors } from '../../theme/theme';
-import AppText from './AppText';
+import AppText, { MaxTextScale } from './AppText';
 import Icon from './Icon';
 import Tappable from './Tappable';
 
@@ -26,16 +26,18 @@ export default function Choice({ role = 'checkbox', label, caption, value, onCha
         size={26}
         color={disabled ? colors.muted : colors.teal}
       />
-      <View style={styles.grow}>
-        <AppText kind="strong" color={disabled ? colors.muted : colors.text}>
-          {label}
-        </AppText>
-        {Boolean(caption) && (
-          <AppText kind="note" color={colors.muted}>
-            {caption}
+      <MaxTextScale value={2.5}>
+        <View style={styles.grow}>
+          <AppText kind="strong" color={disabled ? colors.muted : colors.text}>
+            {label}
           </AppText>
-        )}
-      </View>
+          {Boolean(caption) && (
+            <AppText kind="note" color={colors.muted}>
+              {caption}
+            </AppText>
+          )}
+        </View>
+      </MaxTextScale>
     </Tappable>
   );
 }

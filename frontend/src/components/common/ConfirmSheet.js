@@ -3,30 +3,34 @@ import { tones } from '../../theme/theme';
 import Button from './Button';
 import Sheet from './Sheet';
 
-/** A sheet that asks before `action`, from `useAction`, is run. */
+/** A sheet that asks before `action`, from `useAction`, is run. One that destroys names its `deed`. */
 export default function ConfirmSheet({
   title,
   action,
-  confirmLabel = strings.common.confirm,
+  deed,
   keepLabel,
-  destructive,
   disabled,
   onClose,
   children,
 }) {
   return (
-    // It stays open while the action runs, so the outcome is always seen.
-    <Sheet title={title} onClose={() => !action.busy && onClose()}>
+    <Sheet title={title} onClose={onClose}>
       {children}
       <Button
-        label={confirmLabel}
-        icon="checkmark-circle"
-        tone={destructive ? tones.destructive : tones.brand}
+        label={deed ?? strings.common.confirm}
+        icon={deed ? undefined : 'checkmark-circle'}
+        tone={deed ? tones.destructive : tones.brand}
         disabled={disabled}
         busy={action.busy}
-        onPress={() => action.run()}
+        onPress={action.run}
       />
-      <Button compact look="bare" label={keepLabel} disabled={action.busy} onPress={onClose} />
+      <Button
+        compact
+        look="bare"
+        // Once it is sent, closing the sheet does not stop it.
+        label={action.busy ? strings.common.close : keepLabel}
+        onPress={onClose}
+      />
     </Sheet>
   );
 }

@@ -1,31 +1,33 @@
-import { useHome } from '../../hooks/useHome';
+import { useConnection } from '../../hooks/useUserData';
 import strings from '../../i18n/strings';
 import { tones } from '../../theme/theme';
 import Notice from './Notice';
 
-/** Why an action failed. */
-export default function Failure({ error }) {
+/** Why an action failed. `ifUnanswered` replaces the words when it may have worked after all. */
+export default function Failure({ error, ifUnanswered }) {
   return (
-    <Notice tone={tones.danger} icon="alert-circle">
-      {error?.message}
+    <Notice isAlert tone={tones.danger} icon="alert-circle">
+      {(error?.unanswered && ifUnanswered) || error?.message}
     </Notice>
   );
 }
 
 /** Why a write failed or cannot be made. One that went unanswered is never called a failure. */
 export function WriteFailure({ error }) {
-  const { offline, unconfirmed } = useHome();
-  if (error?.unanswered) {
+  const { offline, isSettling } = useConnection();
+  if (isSettling) {
     return (
-      <Notice role="alert" tone={tones.warning} icon="help-circle">
-        {unconfirmed ? strings.common.unconfirmed : strings.common.notStored}
+      <Notice isAlert tone={tones.warning} icon="help-circle">
+        {strings.writes.unconfirmed}
       </Notice>
     );
   }
-  if (!offline) return <Failure error={error} />;
   return (
-    <Notice tone={tones.dark} icon="cloud-offline-outline">
-      {strings.common.needsConnection}
-    </Notice>
+    <>
+      <Failure error={error} />
+      <Notice tone={tones.dark} icon="cloud-offline-outline">
+        {offline && strings.common.needsConnection}
+      </Notice>
+    </>
   );
 }

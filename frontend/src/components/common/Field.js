@@ -20,16 +20,27 @@ const KINDS = {
   words: { autoComplete: 'off', autoCapitalize: 'sentences' },
 };
 
-export default function Field({ label, hint, error, kind, value, onChange, onSubmit, readOnly }) {
+export default function Field({
+  label,
+  hint,
+  error,
+  attempt,
+  kind,
+  value,
+  onChange,
+  onSubmit,
+  readOnly,
+}) {
   const [isRevealed, setRevealed] = useState(false);
   const isSecret = kind === 'password' || kind === 'newPassword';
   return (
-    <Labelled label={label} hint={!error && hint} error={error}>
+    <Labelled label={label} hint={!error && hint} error={error} attempt={attempt}>
       <View style={[styles.box, error && styles.faulty, readOnly && styles.fixed]}>
         <TextInput
           aria-label={label}
           aria-invalid={Boolean(error)}
           autoCapitalize="none"
+          maxFontSizeMultiplier={2}
           autoCorrect={false}
           {...KINDS[kind]}
           secureTextEntry={isSecret && !isRevealed}

@@ -2,11 +2,13 @@ import { View } from 'react-native';
 import styles from '../../styles/controls.styles';
 import { colors } from '../../theme/theme';
 import AppText from './AppText';
+import { useErrorInSight } from './ScrollArea';
 
 /** A control under its upper-case label, with its hint or its error below. */
-export default function Labelled({ label, hint, error, children }) {
+export default function Labelled({ label, hint, error, attempt, children }) {
+  const ref = useErrorInSight(error, attempt);
   return (
-    <View style={styles.labelled}>
+    <View ref={ref} style={styles.labelled}>
       {label && (
         <AppText kind="label" color={colors.muted}>
           {label}
@@ -19,7 +21,7 @@ export default function Labelled({ label, hint, error, children }) {
         </AppText>
       )}
       {Boolean(error) && (
-        <AppText role="alert" aria-live="polite" kind="strongNote" color={colors.red}>
+        <AppText role="alert" kind="strongNote" color={colors.red}>
           {error}
         </AppText>
       )}

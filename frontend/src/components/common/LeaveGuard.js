@@ -1,31 +1,33 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import strings from '../../i18n/strings';
+import AppText from './AppText';
 import ConfirmSheet from './ConfirmSheet';
 
-/** Asks before typed text is lost by going back. Goes back by itself once `isFinished`. */
-export default function LeaveGuard({ isDirty, isFinished }) {
+const words = strings.leaving;
+
+/** Asks before a `form`'s text is lost by going back. Goes back by itself once `isFinished`. */
+export default function LeaveGuard({ form, isFinished }) {
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState(null);
-  usePreventRemove(isDirty && !isFinished, ({ data }) => setLeaving(data.action));
+  usePreventRemove(form.isDirty && !isFinished, ({ data }) => setLeaving(data.action));
   useEffect(() => {
     if (isFinished) navigation.goBack();
   }, [isFinished, navigation]);
+  if (!leaving || isFinished) return null;
 
-  function discard() {
-    setLeaving(null);
+  const stay = () => setLeaving(null);
+  function leave() {
+    stay();
     navigation.dispatch(leaving);
   }
+  // What has been sent can no longer be discarded.
+  const question = form.busy
+    ? { title: words.savingTitle, deed: words.leave, keepLabel: words.wait }
+    : { title: words.discardTitle, deed: words.discard, keepLabel: words.keepEditing };
   return (
-    leaving && (
-      <ConfirmSheet
-        destructive
-        title={strings.common.discardTitle}
-        confirmLabel={strings.common.discard}
-        keepLabel={strings.common.keepEditing}
-        action={{ run: discard }}
-        onClose={() => setLeaving(null)}
-      />
-    )
+    <ConfirmSheet {...question} action={{ run: leave }} onClose={stay}>
+      {form.busy && <AppText>{words.savingHint}</AppText>}
+    </ConfirmSheet>
   );
 }

@@ -1,16 +1,27 @@
 import { View } from 'react-native';
+import { useTextScale } from '../../hooks/useTextScale';
 import styles from '../../styles/surfaces.styles';
 import { tones } from '../../theme/theme';
 import AppText from './AppText';
 import Icon from './Icon';
+import { useErrorInSight } from './ScrollArea';
 
-/** A tinted strip of words, with an optional `title` above them. Empty, it draws nothing. */
-export default function Notice({ tone = tones.info, icon, title, children, ...props }) {
+/**
+ * A tinted strip of words, with an optional `title` above them. Empty, it draws nothing. One that
+ * `isAlert` is spoken, and scrolled to.
+ */
+export default function Notice({ tone = tones.info, icon, title, isAlert, children, ...props }) {
+  const ref = useErrorInSight(isAlert && children);
+  const { isLarge } = useTextScale();
   if (!children) return null;
-  const urgency = tone === tones.danger && { role: 'alert', 'aria-live': 'polite' };
   return (
-    <View style={[styles.notice, { backgroundColor: tone.ground }]} {...urgency} {...props}>
-      {icon && <Icon name={icon} color={tone.ink} />}
+    <View
+      ref={ref}
+      role={isAlert ? 'alert' : undefined}
+      style={[styles.notice, { backgroundColor: tone.ground }]}
+      {...props}
+    >
+      {icon && !isLarge && <Icon name={icon} color={tone.ink} />}
       <View style={styles.words}>
         {title && (
           <AppText kind="heading" color={tone.ink}>

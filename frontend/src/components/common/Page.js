@@ -1,5 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useKeyboardOpen } from '../../hooks/useKeyboardOpen';
 import { useTextScale } from '../../hooks/useTextScale';
@@ -9,6 +9,7 @@ import { colors } from '../../theme/theme';
 import AppText from './AppText';
 import Discs from './Discs';
 import Icon from './Icon';
+import ScrollArea from './ScrollArea';
 import Tappable from './Tappable';
 
 /**
@@ -47,14 +48,10 @@ export default function Page({ title, subtitle, emblem, onBack, inTabs, list, fo
         {list ? (
           children
         ) : (
-          <ScrollView
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
-          >
+          <ScrollArea contentContainerStyle={styles.content}>
             {children}
             {isCramped && footer}
-          </ScrollView>
+          </ScrollArea>
         )}
         {footer && !isCramped && <View style={styles.footer}>{footer}</View>}
       </View>

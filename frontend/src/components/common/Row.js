@@ -2,12 +2,12 @@ import { View } from 'react-native';
 import { useTextScale } from '../../hooks/useTextScale';
 import styles from '../../styles/surfaces.styles';
 import { colors } from '../../theme/theme';
-import AppText from './AppText';
+import AppText, { MaxTextScale } from './AppText';
 import Icon from './Icon';
 import Tappable from './Tappable';
 import IconCircle from './IconCircle';
 
-/** A white card with an icon. `label` is what a screen reader says for the whole row. */
+/** A white card with an icon. */
 export default function Row({
   icon,
   tone,
@@ -18,12 +18,11 @@ export default function Row({
   footer,
   onPress,
   role,
-  label,
   testID,
 }) {
   const { isLarge } = useTextScale();
   const content = (
-    <>
+    <MaxTextScale value={2.5}>
       {!isLarge && <IconCircle icon={icon} tone={tone} />}
       <View style={styles.words}>
         <AppText kind="strong">{title}</AppText>
@@ -35,21 +34,16 @@ export default function Row({
         {children}
       </View>
       {trailing ?? (onPress && <Icon name="chevron-forward" color={colors.teal} />)}
-    </>
+    </MaxTextScale>
   );
   return (
     <View testID={testID} style={styles.card}>
       {onPress ? (
-        <Tappable role={role} label={label} onPress={onPress} style={styles.row}>
+        <Tappable role={role} onPress={onPress} style={styles.row}>
           {content}
         </Tappable>
       ) : (
-        <View
-          {...(label && { accessible: true, role: 'group', 'aria-label': label })}
-          style={styles.row}
-        >
-          {content}
-        </View>
+        <View style={[styles.row, isLarge && styles.stackedRow]}>{content}</View>
       )}
       {footer && <View style={styles.rowFooter}>{footer}</View>}
     </View>

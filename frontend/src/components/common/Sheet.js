@@ -1,11 +1,26 @@
-import { Modal, Pressable, ScrollView, View } from 'react-native';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { Modal, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { shieldTap } from '../../stores/lastTap';
 import styles from '../../styles/Sheet.styles';
 import AppText from './AppText';
+import DoubleTapShield from './DoubleTapShield';
+import ScrollArea from './ScrollArea';
 
 /** A bottom sheet. Android's back button, Escape and a tap outside all close it. */
 export default function Sheet({ title, onClose, children }) {
   const insets = useSafeAreaInsets();
+  const isInFront = useIsFocused();
+  // A browser's Back button leaves the screen that opened it.
+  useEffect(() => {
+    if (!isInFront) onClose();
+  }, [isInFront, onClose]);
+
+  function tapOutside(event) {
+    shieldTap(event);
+    onClose();
+  }
   return (
     <Modal
       aria-label={title}
@@ -15,16 +30,17 @@ export default function Sheet({ title, onClose, children }) {
       onRequestClose={onClose}
     >
       <View style={[styles.scrim, { paddingTop: insets.top }]} onAccessibilityEscape={onClose}>
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.outside} />
+        <Pressable aria-hidden tabIndex={-1} onPress={tapOutside} style={styles.outside} />
         <View style={[styles.panel, { paddingBottom: insets.bottom }]}>
           <View style={styles.handle} />
-          <ScrollView contentContainerStyle={styles.content}>
+          <ScrollArea contentContainerStyle={styles.content}>
             <AppText role="heading" aria-level={2} kind="title">
               {title}
             </AppText>
             {children}
-          </ScrollView>
+          </ScrollArea>
         </View>
+        <DoubleTapShield />
       </View>
     </Modal>
   );

@@ -10,6 +10,7 @@ export default function Stepper({ name, value, step = 1, min, max, onChange, chi
   const stepButton = (icon, label, change, disabled) => (
     <Tappable
       label={label(name.toLowerCase())}
+      repeats
       disabled={disabled}
       onPress={() => onChange(Math.min(max, Math.max(min, value + change)))}
       style={[styles.square, disabled && styles.disabled]}

@@ -1,13 +1,18 @@
 import { Pressable } from 'react-native';
+import { shieldTap } from '../../stores/lastTap';
 import styles from '../../styles/controls.styles';
 
-/** Anything tappable: at least 48 dp, with a role, and visibly pressed. */
-export default function Tappable({ role = 'button', label, style, disabled, ...props }) {
+/** Anything tappable: at least 48 dp, visibly pressed, and deaf to a double tap unless `repeats`. */
+export default function Tappable({ role = 'button', label, style, onPress, repeats, ...props }) {
+  function press(event) {
+    if (!repeats) shieldTap(event);
+    onPress();
+  }
   return (
     <Pressable
       role={role}
       aria-label={label}
-      disabled={disabled}
+      onPress={press}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
       {...props}
     />

@@ -1,30 +1,35 @@
 import { earliestSlot, latestStart } from '@hov-declare/core/declaration';
 import strings from '../../i18n/strings';
+import { EARLIEST } from '../../utils/declarationPlan';
 import Button from '../common/Button';
 import Labelled from '../common/Labelled';
 import StartPicker from './StartPicker';
 
-/** The Schedule form's start: `{ wall, at }`, where `at` is null if no such time exists. */
-export default function StartField({ start, now, corridor, error, onChange }) {
+const words = strings.declare;
+
+/** The form's start: `EARLIEST`, or `{ wall, at }`, where `at` is null if no such time exists. */
+export default function StartField({ start, now, corridor, error, offersNow, onChange }) {
   const earliest = earliestSlot(now);
+  const shown = start.isEarliest ? { at: earliest, wall: corridor.toWall(earliest) } : start;
   return (
     <Labelled
-      label={`${strings.declare.start} (${corridor.zone(start.at ?? now)})`}
-      hint={strings.declare.earliest(corridor.dayTimeAndZone(earliest, now))}
+      label={`${words.start} (${corridor.zone(shown.at ?? now)})`}
+      hint={!error && words.earliest(corridor.dayTimeAndZone(earliest, now))}
       error={error}
     >
       <StartPicker
-        {...{ start, earliest, corridor }}
+        {...{ earliest, corridor }}
+        start={shown}
         latest={latestStart(now)}
-        onChange={(wall) => onChange({ wall, at: corridor.fromWall(wall) })}
+        onChange={(wall) => onChange({ wall, at: corridor.fromWall(wall, earliest) })}
       />
-      {Boolean(error) && (
+      {(Boolean(error) || (offersNow && !start.isEarliest)) && (
         <Button
           compact
           look="outline"
           icon="time-outline"
-          label={strings.declare.useEarliest}
-          onPress={() => onChange({ wall: corridor.toWall(earliest), at: earliest })}
+          label={offersNow ? words.startNow : words.useEarliest}
+          onPress={() => onChange(EARLIEST)}
         />
       )}
     </Labelled>

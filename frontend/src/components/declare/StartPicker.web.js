@@ -1,10 +1,10 @@
 import { View } from 'react-native';
 import strings from '../../i18n/strings';
 import styles from '../../styles/controls.styles';
-import { colors, sizes, type } from '../../theme/theme';
+import { colors, sizes, textStyle } from '../../theme/theme';
 
 const INPUT = {
-  ...type.body,
+  ...textStyle('body', 1.2),
   flex: 1,
   minWidth: 0,
   minHeight: sizes.target,
@@ -12,7 +12,9 @@ const INPUT = {
   border: 0,
   background: 'none',
   color: colors.text,
-  fontFamily: 'system-ui, sans-serif',
+  fontVariant: 'tabular-nums',
+  // What react-native-web means by the system font.
+  fontFamily: '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif',
 };
 
 /** The browser's date and time field. It has no zone, so its value is the corridor's wall time. */

@@ -12,21 +12,23 @@ import Sheet from '../common/Sheet';
 const words = strings.history;
 
 export const HISTORY_FILTERS = {
-  vehicleId: {
+  vehicle: {
     title: words.byVehicle,
     icon: 'car-outline',
     all: { label: words.allVehicles },
-    optionsIn: ({ vehicles }) =>
-      vehicles.map(({ id, plate, deleted }) => ({
-        value: id,
-        label: deleted ? words.deleted(plate) : plate,
-      })),
+    optionsIn: ({ plates }) =>
+      plates.map(({ plate, plateState, deleted }) => {
+        const isInTwoStates = plates.filter((other) => other.plate === plate).length > 1;
+        const name = isInTwoStates ? `${plate} · ${plateState}` : plate;
+        return { query: { plate, plateState }, label: deleted ? words.deleted(name) : name };
+      }),
   },
   month: {
     title: words.byMonth,
     icon: 'calendar-outline',
     all: { label: words.allMonths },
-    optionsIn: ({ months }) => months.map((month) => ({ value: month, label: monthName(month) })),
+    optionsIn: ({ months }) =>
+      months.map((month) => ({ query: { month }, label: monthName(month) })),
   },
 };
 
@@ -39,10 +41,10 @@ export default function HistoryFilterSheet({ filter, chosen, onChoose, onClose }
         <View role="radiogroup" aria-label={filter.title} style={styles.labelled}>
           {[filter.all, ...filter.optionsIn(data)].map((option) => (
             <Choice
-              key={option.value ?? 'all'}
+              key={option.label}
               role="radio"
               label={option.label}
-              value={option.value === chosen.value}
+              value={JSON.stringify(option.query) === JSON.stringify(chosen.query)}
               onChange={() => onChoose(option)}
             />
           ))}

@@ -1,11 +1,13 @@
 import { statusAt } from '@hov-declare/core/declaration';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
+import { RefreshControl } from 'react-native';
+import { useAction } from '../../hooks/useAction';
 import { useHistory } from '../../hooks/useHistory';
-import { useHome } from '../../hooks/useHome';
+import { useConnection, useProgram, useUserData } from '../../hooks/useUserData';
 import strings from '../../i18n/strings';
 import styles from '../../styles/HistoryScreen.styles';
-import { platesOf } from '../../utils/format';
+import { clockTimes, platesOf } from '../../utils/format';
 import AppText from '../common/AppText';
 import Placeholder, { NotLoaded } from '../common/Placeholder';
 import Row from '../common/Row';
@@ -16,16 +18,14 @@ const words = strings.history;
 
 const PastDeclaration = memo(function PastDeclaration({ declaration, corridor }) {
   const navigation = useNavigation();
-  const { id, startAt, endAt } = declaration;
+  const { id, startAt } = declaration;
+  const { start, end, zone } = clockTimes(declaration, corridor);
   return (
     <Row
       icon="time"
       role="link"
       title={corridor.date(startAt)}
-      caption={words.window(
-        corridor.clock(startAt),
-        `${corridor.clock(endAt)} ${corridor.zone(endAt)}`,
-      )}
+      caption={strings.common.window(start, `${end} ${zone}`)}
       onPress={() => navigation.navigate('Declaration', { id, past: declaration })}
     >
       <AppText kind="strongNote">{platesOf(declaration)}</AppText>
@@ -35,17 +35,19 @@ const PastDeclaration = memo(function PastDeclaration({ declaration, corridor })
 });
 
 export default function HistoryList({ filters, header }) {
-  const { corridor, offline, sync } = useHome();
-  const { items, nextCursor, error, reload, loadMore } = useHistory(filters);
+  const { sync } = useUserData();
+  const { corridor } = useProgram();
+  const { offline } = useConnection();
+  const { items, nextCursor, failed, reload, retry, loadMore } = useHistory(filters);
+  const pull = useAction(reload);
   const isReady = items && corridor;
   const isFiltered = Object.values(filters).some(Boolean);
 
-  function retry() {
-    sync.refresh();
-    return nextCursor ? loadMore() : reload();
-  }
+  const tryAgain = corridor ? retry : sync.refresh;
+  // A list that could not be brought up to date says so at the top, where its newest rows belong.
+  const isOutOfDate = isReady && items.length > 0 && failed && !failed.cursor;
   const unfinished = (
-    <NotLoaded failed={error ?? (offline && !corridor)} title={words.failed} onRetry={retry} />
+    <NotLoaded failed={failed ?? (offline && !corridor)} title={words.failed} onRetry={tryAgain} />
   );
   const nothing = (
     <Placeholder
@@ -61,9 +63,15 @@ export default function HistoryList({ filters, header }) {
       initialNumToRender={8}
       onEndReached={loadMore}
       contentContainerStyle={styles.list}
-      ListHeaderComponent={header}
-      ListEmptyComponent={isReady && !error ? nothing : unfinished}
-      ListFooterComponent={isReady && items.length > 0 && (nextCursor || error) ? unfinished : null}
+      refreshControl={<RefreshControl refreshing={pull.busy} onRefresh={pull.run} />}
+      ListHeaderComponent={
+        <>
+          {header}
+          {isOutOfDate && !offline && unfinished}
+        </>
+      }
+      ListEmptyComponent={isReady && !failed ? nothing : unfinished}
+      ListFooterComponent={isReady && nextCursor && !isOutOfDate ? unfinished : null}
     />
   );
 }

@@ -1,10 +1,10 @@
 import { cancel, isLive, statusAt } from '@hov-declare/core/declaration';
 import { useAction } from '../../hooks/useAction';
-import { useHome } from '../../hooks/useHome';
+import { useChangingDeclaration } from '../../hooks/useChangingDeclaration';
 import { useServerNow } from '../../hooks/useServerNow';
+import { useConnection, useProgram } from '../../hooks/useUserData';
+import { useWrite } from '../../hooks/useWrite';
 import strings from '../../i18n/strings';
-import { cancelTrip } from '../../services/homeWrites';
-import { toast } from '../../services/toast';
 import { tones } from '../../theme/theme';
 import { platesOf } from '../../utils/format';
 import AppText from '../common/AppText';
@@ -19,10 +19,8 @@ function outcomeOf(declaration, now, corridor) {
   if (!isLive(declaration, now)) return [undefined, words.over];
   const cancelled = cancel(declaration, now);
   if (statusAt(cancelled, now) === 'cancelled') {
-    return [
-      words.neverStarts,
-      words.neverStartsHint(corridor.dayTimeAndZone(declaration.startAt, now)),
-    ];
+    const start = corridor.dayAndStart(declaration.startAt, now, true);
+    return [words.neverStarts, words.neverStartsHint(start)];
   }
   const end = corridor.dayTimeAndZone(cancelled.endAt, now);
   return cancelled.endAt === declaration.endAt
@@ -30,27 +28,31 @@ function outcomeOf(declaration, now, corridor) {
     : [words.endsEarly(end), words.endsEarlyHint];
 }
 
-export default function CancelSheet({ declaration, onClose }) {
-  const { sync, corridor, offline } = useHome();
+export default function CancelSheet({ opened, onClose }) {
+  const { corridor } = useProgram();
+  const { canWrite } = useConnection();
   const now = useServerNow();
+  const action = useAction(useWrite('cancel'));
+  const { declaration } = useChangingDeclaration(opened, action, onClose);
   const [outcome, hint] = outcomeOf(declaration, now, corridor);
-
-  const action = useAction(async () => {
-    const cancelled = await cancelTrip(sync, declaration);
-    const neverStarts = statusAt(cancelled, now) === 'cancelled';
-    toast(neverStarts ? words.done : words.doneUntil(corridor.dayAndTime(cancelled.endAt, now)));
-    onClose();
-  });
+  const { length } = declaration.vehicles;
 
   return (
     <ConfirmSheet
-      destructive
       title={words.title}
+      deed={words.confirm}
       keepLabel={words.keep}
-      disabled={offline || !outcome}
-      {...{ action, onClose }}
+      disabled={!canWrite || !outcome}
+      action={{ ...action, run: () => action.run(declaration) }}
+      onClose={onClose}
     >
-      <AppText kind="strong">{platesOf(declaration)}</AppText>
+      {length > 1 ? (
+        <Notice tone={tones.danger} title={words.shared(length)}>
+          {platesOf(declaration)}
+        </Notice>
+      ) : (
+        <AppText kind="strong">{platesOf(declaration)}</AppText>
+      )}
       <Notice tone={tones.warning} title={outcome}>
         {hint}
       </Notice>

@@ -1,18 +1,27 @@
 import strings from '../../i18n/strings';
+import { cardLooks, inverse, tones } from '../../theme/theme';
 import ButtonRow from '../common/ButtonRow';
 
-export default function CardActions({ card, tone, onAction }) {
-  const button = (action, icon, look) =>
-    card[action] && {
-      label: strings.home[action],
-      disabled: card[action] === 'disabled',
-      onPress: () => onAction(action),
-      ...{ icon, look, tone },
-    };
-  const extendLook = card.state === 'active' ? 'solid' : 'outline';
-  const buttons = [
-    button('extend', 'add-circle', extendLook),
-    button('cancel', 'close-circle-outline', 'outline'),
-  ];
-  return card.cancel ? <ButtonRow buttons={buttons} /> : null;
+const ICONS = {
+  declare: 'people',
+  schedule: 'calendar-outline',
+  extend: 'add-circle',
+  cancel: 'close-circle-outline',
+  changeTime: 'time-outline',
+  tollWebsite: 'open-outline',
+  openVehicle: 'car-outline',
+};
+
+/** Buttons for a card's `actions`, on its `look`. The first is solid, if it is what to do next. */
+export default function CardActions({ actions, look = 'off', isCalm, onAction }) {
+  if (actions.length === 0) return null;
+  const buttons = actions.map(({ name, isEnabled }, at) => ({
+    label: strings.actions[name],
+    icon: ICONS[name],
+    look: at === 0 && isEnabled && !isCalm ? 'solid' : 'outline',
+    tone: look === 'off' ? tones.brand : inverse(cardLooks[look]),
+    disabled: !isEnabled,
+    onPress: () => onAction(name),
+  }));
+  return <ButtonRow buttons={buttons} />;
 }

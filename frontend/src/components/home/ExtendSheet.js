@@ -5,61 +5,51 @@ import {
   extensionRoom,
 } from '@hov-declare/core/declaration';
 import { MINUTE, STEP_MINUTES } from '@hov-declare/core/limits';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useState } from 'react';
 import { useAction } from '../../hooks/useAction';
-import { useHome } from '../../hooks/useHome';
-import { useStatusNow } from '../../hooks/useServerNow';
+import { useChangingDeclaration } from '../../hooks/useChangingDeclaration';
+import { useHomeNow } from '../../hooks/useServerNow';
+import { useWrite } from '../../hooks/useWrite';
 import strings from '../../i18n/strings';
-import { extendTrip } from '../../services/homeWrites';
-import { toast } from '../../services/toast';
 import { platesOf } from '../../utils/format';
 import AppText from '../common/AppText';
 import ConfirmSheet from '../common/ConfirmSheet';
-import Failure, { WriteFailure } from '../common/Failure';
-import Notice from '../common/Notice';
 import DurationPicker from '../common/DurationPicker';
+import { WriteFailure } from '../common/Failure';
+import Notice from '../common/Notice';
 
 const words = strings.extend;
 const QUICK_MINUTES = [15, 30, 60, 120];
 
-export default function ExtendSheet({ declaration, onClose }) {
-  const { sync, corridor, offline } = useHome();
-  const now = useStatusNow();
-  const [wanted, setWanted] = useState(30);
-  const [endWhenSent, setEndWhenSent] = useState(Infinity);
-  const { endAt } = declaration;
+export default function ExtendSheet({ opened, firstMinutes = 30, onClose }) {
+  const { now, corridor, canWrite } = useHomeNow();
+  const [wanted, setWanted] = useState(firstMinutes);
+  const [sent, setSent] = useState(null);
+  const action = useAction(useWrite('extend'));
+  const current = useChangingDeclaration(opened, action, onClose);
+
+  // Once sent, the sheet holds still: its own extension must not be added to again.
+  const isSent = action.busy || action.isDone;
+  const declaration = isSent ? sent.declaration : current.declaration;
   const max = extensionRoom(declaration);
-  const minutes = Math.min(wanted, max);
-  const obstacle = extendObstacle(declaration, now);
+  const minutes = isSent ? sent.minutes : Math.min(wanted, max);
+  const obstacle =
+    !isSent && (current.isCancelled ? 'cancelled' : extendObstacle(declaration, now));
 
-  const action = useAction(() => {
-    setEndWhenSent(endAt);
-    return extendTrip(sync, declaration, minutes);
-  });
-
-  // It is done when the end has moved, even if the reply that said so was lost.
-  const wasRefused = action.error && !action.error.unanswered;
-  const hasMoved = endAt > endWhenSent && !wasRefused;
-  const finish = useEffectEvent(() => {
-    toast(words.done(corridor.dayAndTime(endAt, now)));
-    onClose();
-  });
-  useEffect(() => {
-    if (hasMoved) finish();
-  }, [hasMoved]);
-  if (hasMoved) return null;
-
+  function confirm() {
+    setSent({ declaration, minutes });
+    action.run({ declaration, minutes });
+  }
   return (
     <ConfirmSheet
       title={words.title}
       keepLabel={words.keep}
-      disabled={offline || obstacle}
-      {...{ action, onClose }}
+      disabled={!canWrite || Boolean(obstacle)}
+      action={{ ...action, run: confirm }}
+      onClose={onClose}
     >
       <AppText kind="strong">{platesOf(declaration)}</AppText>
-      {obstacle ? (
-        <Failure error={{ message: EXTEND_REFUSALS[obstacle] }} />
-      ) : (
+      {!obstacle && (
         <>
           <DurationPicker
             label={words.added}
@@ -69,15 +59,17 @@ export default function ExtendSheet({ declaration, onClose }) {
             max={max}
             onChange={setWanted}
           />
-          <Notice title={words.newEnd(corridor.dayTimeAndZone(endAt + minutes * MINUTE, now))}>
+          <Notice
+            title={words.newEnd(corridor.dayTimeAndZone(declaration.endAt + minutes * MINUTE, now))}
+          >
             {words.currentEnd(
-              corridor.dayAndTime(endAt, now),
+              corridor.dayAndTime(declaration.endAt, now),
               corridor.dayAndTime(extendDeadline(declaration), now),
             )}
           </Notice>
-          <WriteFailure error={action.error} />
         </>
       )}
+      <WriteFailure error={obstacle ? { message: EXTEND_REFUSALS[obstacle] } : action.error} />
     </ConfirmSheet>
   );
 }

@@ -1,53 +1,128 @@
 import { View } from 'react-native';
 import { useTextScale } from '../../hooks/useTextScale';
-import styles from '../../styles/LargeCard.styles';
-import { heroes, inverse } from '../../theme/theme';
-import { vehicleCaption } from '../../utils/format';
+import styles, { paint } from '../../styles/Card.styles';
+import { cardLooks } from '../../theme/theme';
+import { lastFour, vehicleCaption } from '../../utils/format';
 import AppText from '../common/AppText';
-import Badge from '../common/Badge';
+import Icon from '../common/Icon';
 import Tappable from '../common/Tappable';
 import CardActions from './CardActions';
-import CardNotes from './CardNotes';
+import CardBand from './CardBand';
+import CardFacts from './CardFacts';
+import CardMark from './CardMark';
 import Countdown from './Countdown';
+import Digits from './Digits';
 
-const BADGE_ICONS = { active: 'checkmark-circle', pending: 'hourglass' };
+// A longer headline, such as the story of a lost transponder, is set as text.
+const LONGEST_HEADLINE = 60;
+// A longer status leaves no room beside it for the nickname.
+const LONGEST_STATUS = 10;
 
-/** A pending or active card. To a screen reader it is one sentence, and then its buttons. */
-export default function LargeCard({ card, onOpen, onAction }) {
-  const { vehicle, state, zone } = card;
-  const { isLarge } = useTextScale();
-  const palette = heroes[state];
+function Heading({ card, look }) {
+  const { vehicle } = card;
+  const { isLarge, isNarrow } = useTextScale();
+  const hasRoomForNickname = isLarge || (!isNarrow && card.status.length <= LONGEST_STATUS);
   return (
-    <View
-      testID={`card-${vehicle.plate}`}
-      style={[styles.hero, { backgroundColor: palette.ground }]}
-    >
-      <Tappable
-        role="link"
-        label={card.spoken}
-        disabled={!onOpen}
-        onPress={onOpen}
-        style={styles.face}
-      >
-        <View style={[styles.head, isLarge && styles.stackedHead]}>
-          <View style={styles.names}>
-            <AppText kind="heading" color={palette.ink} style={styles.plate}>
-              {vehicle.plate}
-            </AppText>
-            <AppText kind="note" color={palette.ink}>
-              {vehicleCaption(vehicle)}
-            </AppText>
-          </View>
-          <Badge large label={card.status} icon={BADGE_ICONS[state]} tone={inverse(palette)} />
-        </View>
-        <Countdown countdown={card.countdown} palette={palette} />
-        <AppText kind={isLarge ? 'heading' : 'title'} color={palette.ink} center>
-          {card.detail}
-          {zone && <AppText kind="strongNote" color={palette.ink}>{` ${zone}`}</AppText>}
+    <View style={[styles.heading, isLarge && styles.stacked]}>
+      <View style={[styles.withIcon, !isLarge && styles.status]}>
+        <Icon name={card.icon} size={24} color={look.ink} />
+        <AppText kind="heading" color={look.ink} style={styles.statusWords}>
+          {card.status}
         </AppText>
-        <CardNotes notes={card.notes} ink={palette.ink} />
-      </Tappable>
-      <CardActions card={card} tone={inverse(palette)} onAction={onAction} />
+      </View>
+      <View style={isLarge ? styles.wideVehicle : styles.vehicle}>
+        <AppText kind="strong" color={look.ink} style={styles.plate}>
+          {vehicle.plate}
+        </AppText>
+        <AppText kind="note" color={look.soft} style={!isLarge && styles.right}>
+          {hasRoomForNickname ? vehicleCaption(vehicle) : lastFour(vehicle)}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+function Body({ card, look, ringSize }) {
+  const { scale, isNarrow } = useTextScale();
+  const { countdown, headline } = card;
+  const isCentred = Boolean(countdown) && !countdown.isInFacts;
+  const line = (kind, words, key) =>
+    words && (
+      <AppText key={key} kind={kind} color={look.ink} center={isCentred}>
+        {words}
+      </AppText>
+    );
+  const digits = (
+    <Digits countdown={countdown} maxSize={17 * Math.min(scale, 2)} color={look.ink} />
+  );
+  return (
+    <>
+      {isCentred && <Countdown {...{ countdown, look, ringSize }} />}
+      <View style={styles.lines}>
+        {line('body', card.lead)}
+        {line(headline?.length > LONGEST_HEADLINE ? 'strong' : 'display', headline)}
+        {card.time && (
+          <AppText
+            kind={isNarrow && !isCentred ? 'heading' : 'display'}
+            color={look.ink}
+            center={isCentred}
+          >
+            {card.time}
+            {card.zone && <AppText kind="strongNote" color={look.ink}>{` ${card.zone}`}</AppText>}
+          </AppText>
+        )}
+        {line(isCentred ? 'note' : 'body', card.text)}
+        {card.notes.map((note) => line('note', note, note))}
+      </View>
+      <CardFacts
+        look={look}
+        facts={card.facts.map((fact) => (fact.isCountdown ? { ...fact, shows: digits } : fact))}
+      />
+    </>
+  );
+}
+
+/** The most pressing card. To a screen reader it is one sentence, and then its buttons. */
+export default function LargeCard({ card, actions, ringSize, onOpen, onAction }) {
+  const look = cardLooks[card.look];
+  const { isLarge } = useTextScale();
+  // "Updating" lasts a moment, so it sits on the card's edge, where it moves no button.
+  const isMarkOnEdge = card.freshness === 'updating' && !isLarge;
+  const face = (
+    <>
+      {!isMarkOnEdge && <CardMark mark={card.mark} />}
+      <Heading {...{ card, look }} />
+      <Body {...{ card, look, ringSize }} />
+    </>
+  );
+  return (
+    <View testID={`card-${card.vehicle.plate}`} style={[styles.card, paint(look)]}>
+      {onOpen ? (
+        <Tappable role="link" label={card.spoken} onPress={onOpen} style={styles.face}>
+          {face}
+        </Tappable>
+      ) : (
+        <View accessible role="group" aria-label={card.spoken} style={styles.face}>
+          {face}
+        </View>
+      )}
+      {card.band && (
+        <CardBand
+          band={card.band}
+          canExtend={actions.some(({ name, isEnabled }) => name === 'extend' && isEnabled)}
+          onExtend={(minutes) => onAction('extend', minutes)}
+        />
+      )}
+      <CardActions
+        {...{ actions, onAction }}
+        look={card.look}
+        isCalm={card.look === 'notYet' || Boolean(card.band)}
+      />
+      {isMarkOnEdge && (
+        <View aria-hidden style={styles.topEdge}>
+          <CardMark mark={card.mark} style={styles.pill} />
+        </View>
+      )}
     </View>
   );
 }

@@ -1,41 +1,96 @@
-import { colors, tones } from '../../theme/theme';
-import { vehicleCaption } from '../../utils/format';
+import { View } from 'react-native';
+import { useTextScale } from '../../hooks/useTextScale';
+import styles from '../../styles/Card.styles';
+import surfaces from '../../styles/surfaces.styles';
+import { cardLooks, colors, tones } from '../../theme/theme';
+import { lastFour, vehicleCaption } from '../../utils/format';
 import AppText from '../common/AppText';
-import Row from '../common/Row';
-import CardActions from './CardActions';
-import CardNotes from './CardNotes';
+import Icon from '../common/Icon';
+import IconCircle from '../common/IconCircle';
+import Tappable from '../common/Tappable';
+import { BAND_LOOKS } from './CardBand';
+import CardMark from './CardMark';
+import Digits from './Digits';
 
-// Icon, well, status colour, and what comes between the status and its detail.
-const LOOKS = {
-  scheduled: ['calendar', tones.info, colors.teal, '\n'],
-  ended: ['car-sport', tones.info, colors.amber, ' · '],
-  none: ['car-sport', tones.info, colors.text, ' · '],
-  pending: ['hourglass', tones.warning, colors.amber, ': '],
-  rejected: ['alert-circle', tones.danger, colors.red, ': '],
-};
-
-/** The card of a vehicle that has no countdown. */
-export default function VehicleRow({ card, onOpen, onAction }) {
-  const { vehicle, state, notes } = card;
-  const [icon, tone, color, joint] = LOOKS[state === 'unverified' ? vehicle.verification : state];
+// A vehicle with no countdown is a white row, like the lists on the other screens.
+function QuietRow({ card }) {
+  const { vehicle, state } = card;
+  const { isLarge } = useTextScale();
+  const isRejected = card.look === 'problem';
+  const icon = state === 'none' ? 'car-sport' : card.icon;
   return (
-    <Row
-      testID={`card-${vehicle.plate}`}
-      role="link"
-      label={card.spoken}
-      title={vehicle.plate}
-      caption={vehicleCaption(vehicle)}
-      onPress={onOpen}
-      footer={card.cancel && <CardActions card={card} onAction={onAction} />}
-      {...{ icon, tone }}
-    >
-      <AppText kind="note">
-        <AppText kind="strongNote" color={color}>
-          {card.status}
+    <View style={styles.rowLine}>
+      {!isLarge && <IconCircle icon={icon} tone={isRejected ? tones.danger : tones.info} />}
+      <View style={styles.rowWords}>
+        <AppText kind="strong">
+          {vehicle.plate}
+          <AppText kind="note" color={colors.muted}>{`  ${vehicleCaption(vehicle)}`}</AppText>
         </AppText>
-        {joint + card.detail}
-      </AppText>
-      <CardNotes notes={notes} ink={colors.text} />
-    </Row>
+        <AppText kind="note" color={colors.muted}>
+          <AppText kind="strongNote" color={isRejected ? colors.red : colors.text}>
+            {card.status}
+          </AppText>
+          {`${state === 'unverified' ? ':' : ' ·'} ${card.summary}`}
+        </AppText>
+        {card.warning && <AppText kind="strongNote">{card.warning}</AppText>}
+      </View>
+      <Icon name="chevron-forward" color={colors.teal} />
+    </View>
+  );
+}
+
+function ColouredRow({ card, look }) {
+  const { vehicle, countdown } = card;
+  const { scale, isLarge } = useTextScale();
+  const tone = BAND_LOOKS[card.band?.kind]?.tone ?? tones.plain;
+  return (
+    <>
+      <View style={[styles.rowLine, isLarge && styles.stacked]}>
+        <View style={!isLarge && styles.rowWords}>
+          <AppText kind="strong" color={look.ink}>{`${card.status} · ${vehicle.plate}`}</AppText>
+          <AppText kind="note" color={look.ink}>
+            {`${lastFour(vehicle)} · ${card.summary}`}
+          </AppText>
+        </View>
+        {countdown && (
+          <View style={styles.centred}>
+            <Digits countdown={countdown} maxSize={22 * Math.min(scale, 2)} color={look.ink} />
+            {!countdown.withHours && (
+              <AppText kind="note" color={look.ink}>
+                {countdown.caption}
+              </AppText>
+            )}
+          </View>
+        )}
+      </View>
+      {card.warning && (
+        <View style={[styles.rowWarning, { backgroundColor: tone.ground }]}>
+          <AppText kind="strongNote" color={tone.ink}>
+            {card.warning}
+          </AppText>
+        </View>
+      )}
+    </>
+  );
+}
+
+/** A card that is not the large one. A tap makes it so. */
+export default function VehicleRow({ card, onPress }) {
+  const look = cardLooks[card.look];
+  const isColoured = card.isLive && card.look !== 'off';
+  return (
+    <Tappable
+      testID={`card-${card.vehicle.plate}`}
+      label={card.spoken}
+      onPress={onPress}
+      style={[
+        surfaces.card,
+        styles.row,
+        isColoured && { backgroundColor: look.ground, borderColor: look.ground },
+      ]}
+    >
+      {isColoured ? <ColouredRow {...{ card, look }} /> : <QuietRow card={card} />}
+      <CardMark mark={card.mark} style={styles.rowMark} />
+    </Tappable>
   );
 }

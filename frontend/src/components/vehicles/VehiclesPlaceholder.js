@@ -1,20 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import { useAction } from '../../hooks/useAction';
-import { useHome } from '../../hooks/useHome';
+import { useConnection, useHome, useUserData } from '../../hooks/useUserData';
 import strings from '../../i18n/strings';
 import Placeholder, { NotLoaded } from '../common/Placeholder';
 
-/** Its children once there are vehicles. Loading, failure and an empty list each look different. */
-export default function VehiclesPlaceholder({ failureTitle, children }) {
-  const { home, offline, sync } = useHome();
+/** Stands where vehicles would. Loading, failure and an empty list each look different. */
+export default function VehiclesPlaceholder({ failureTitle }) {
+  const { home } = useHome();
+  const { offline, canWrite } = useConnection();
   const navigation = useNavigation();
-  const retry = useAction(sync.refresh);
+  const retry = useAction(useUserData().sync.refresh);
   if (!home) {
     return (
       <NotLoaded failed={offline} title={failureTitle} onRetry={retry.run} busy={retry.busy} />
     );
   }
-  if (home.vehicles.length > 0) return children;
   return (
     <Placeholder
       icon="car-sport"
@@ -23,7 +23,7 @@ export default function VehiclesPlaceholder({ failureTitle, children }) {
       action={{
         label: strings.home.addFirst,
         icon: 'add-circle',
-        disabled: offline,
+        disabled: !canWrite,
         onPress: () => navigation.navigate('VehicleForm'),
       }}
     />

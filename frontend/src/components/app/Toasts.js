@@ -3,7 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import styles from '../../styles/surfaces.styles';
 import { tones } from '../../theme/theme';
-import Notice from './Notice';
+import Notice from '../common/Notice';
 
 // The library keeps the last toast mounted off screen. Its words must not linger there.
 const LOOKS = {
@@ -25,7 +25,7 @@ export default function Toasts() {
         type="note"
         config={LOOKS}
         topOffset={top + 10}
-        visibilityTime={2500}
+        visibilityTime={4000}
         swipeable={false}
       />
     </View>

@@ -1,0 +1,3 @@
+export default function scrollIntoView(view) {
+  view.scrollIntoView({ block: 'nearest' });
+}

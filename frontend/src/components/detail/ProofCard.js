@@ -1,0 +1,67 @@
+import { Text, View } from 'react-native';
+import { useServerNow } from '../../hooks/useServerNow';
+import strings from '../../i18n/strings';
+import cardStyles, { paint } from '../../styles/Card.styles';
+import styles from '../../styles/DeclarationScreen.styles';
+import { cardLooks } from '../../theme/theme';
+import AppText from '../common/AppText';
+import Icon from '../common/Icon';
+import CardFacts from '../home/CardFacts';
+import CardMark from '../home/CardMark';
+
+const words = strings.detail;
+
+// It shows someone at the roadside that this is no screenshot.
+function RunningClock({ corridor, color }) {
+  return (
+    <AppText kind="strong" color={color}>
+      {corridor.exactClock(useServerNow())}
+    </AppText>
+  );
+}
+
+/** The top of a declaration's detail: what to show at the roadside. */
+export default function ProofCard({ detail, programName, corridor }) {
+  const { vehicles, occupants, reference } = detail.declaration;
+  const look = cardLooks[detail.look];
+  const centred = (kind, text) =>
+    text && (
+      <AppText key={text} selectable kind={kind} color={look.ink} center>
+        {text}
+      </AppText>
+    );
+  const facts = [
+    { label: strings.card.aboard, value: String(occupants) },
+    detail.isLive && {
+      label: words.now,
+      shows: <RunningClock corridor={corridor} color={look.ink} />,
+    },
+    reference && { label: words.reference, shows: centred('strong', reference) },
+  ];
+  return (
+    <View testID="proof" style={[cardStyles.card, paint(look)]}>
+      <CardMark mark={detail.mark} />
+      <View style={cardStyles.lines}>
+        {centred('body', programName)}
+        <View style={[cardStyles.withIcon, styles.status]}>
+          <Icon name={detail.icon} size={26} color={look.ink} />
+          {centred('display', detail.warning || detail.status)}
+        </View>
+        {detail.notes.map((note) => centred('strongNote', note))}
+        {detail.warning && centred('note', `${strings.card.declaration}: ${detail.status}`)}
+      </View>
+      {vehicles.map(({ id, plate, plateState, transponderNumber }) => (
+        <View key={id} style={styles.vehicle}>
+          <View style={styles.plate}>
+            <AppText kind="label">{plateState}</AppText>
+            <Text allowFontScaling={false} style={styles.plateNumber}>
+              {plate}
+            </Text>
+          </View>
+          {centred('note', words.transponder(transponderNumber))}
+        </View>
+      ))}
+      <CardFacts facts={facts.filter(Boolean)} look={look} />
+    </View>
+  );
+}

@@ -1,0 +1,2 @@
+/** A phone's back button closes a sheet by itself. */
+export function useBrowserBack() {}

@@ -1,0 +1,13 @@
+import { useEffect, useRef } from 'react';
+import { useUserData } from './useUserData';
+
+/** A function that makes a write. If the component has gone, the outcome is told app-wide. */
+export function useWrite(kind) {
+  const { writer } = useUserData();
+  const isMounted = useRef(false);
+  useEffect(() => {
+    isMounted.current = true;
+    return () => void (isMounted.current = false);
+  }, []);
+  return (input) => writer.send(kind, input, () => isMounted.current);
+}

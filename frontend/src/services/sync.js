@@ -1,0 +1,99 @@
+import { JUST_ENDED_SPAN } from '@hov-declare/core/limits';
+import { declarationFromWire } from '@hov-declare/core/wire';
+import { programState } from '../stores/userStores';
+import { api } from './api';
+import { bugFound, nullIfExpected } from './errors';
+import { createOccasionalRead } from './occasionalRead';
+import { createSignal } from './signal';
+
+const homeFromWire = ({ vehicles, declarations, otherCover, asOf }) => ({
+  vehicles,
+  declarations: declarations.map(declarationFromWire),
+  otherCover: otherCover.map(({ vehicleId, startAt, endAt }) => ({
+    vehicleId,
+    startAt: Date.parse(startAt),
+    endAt: Date.parse(endAt),
+  })),
+  asOf: Date.parse(asOf),
+});
+
+const usualFromWire = ({ usualTrips, lastUsed }) => ({
+  usualTrips,
+  lastUsed: lastUsed.map(({ vehicleId, at }) => ({ vehicleId, at: Date.parse(at) })),
+});
+
+// Usual trips are learnt from History, which grows only when a declaration ends.
+const mayChangeUsualTrips = (before, after) =>
+  after.asOf - before.asOf > JUST_ENDED_SPAN ||
+  after.vehicles.some(({ id }, at) => id !== before.vehicles[at]?.id) ||
+  after.declarations.some(({ endAt }) => endAt > before.asOf && endAt <= after.asOf);
+
+/** Reads what the server holds into a user's stores. `keepSynced` decides when. */
+export function createSync(stores) {
+  const [readStarted, readFinished] = [createSignal(), createSignal()];
+  const profile = createOccasionalRead(api.account, (user) => stores.profile.setState({ user }));
+  const program = createOccasionalRead(api.program, (read) =>
+    stores.program.setState(programState(read)),
+  );
+  const usualTrips = createOccasionalRead(api.usualTrips, (read) =>
+    stores.usualTrips.setState(usualFromWire(read)),
+  );
+  // Reads of Home are numbered as they leave. One that has been overtaken changes nothing.
+  let [latest, appliedUpTo, finishedUpTo] = [0, 0, 0];
+
+  function showHome(home) {
+    const before = stores.home.getState().home;
+    if (before && mayChangeUsualTrips(before, home)) usualTrips.expire();
+    stores.home.setState({ home });
+  }
+
+  // Home waits for the program only if there is none to tell the time with.
+  async function fetchHome() {
+    const reading = api.home().catch(nullIfExpected);
+    const programRead = program.catchUp();
+    profile.catchUp();
+    if (!stores.program.getState().program) await programRead;
+    const wire = await reading;
+    return wire && stores.program.getState().program && homeFromWire(wire);
+  }
+
+  async function readHome() {
+    const number = ++latest;
+    readStarted.emit();
+    const home = await fetchHome();
+    if (home && number > appliedUpTo) {
+      appliedUpTo = number;
+      showHome(home);
+      stores.connection.setState({ isUpdating: false });
+      usualTrips.catchUp();
+    }
+    if (number > finishedUpTo) {
+      finishedUpTo = number;
+      stores.connection.setState({ offline: !home });
+    }
+    readFinished.emit();
+  }
+
+  const refresh = () => readHome().catch(bugFound.emit);
+
+  // The reads that are under way no longer count.
+  function startOver(connection) {
+    appliedUpTo = finishedUpTo = latest;
+    stores.connection.setState(connection);
+  }
+
+  return {
+    refresh,
+    readStarted,
+    readFinished,
+    profile,
+    usualTrips,
+    isReading: () => latest > finishedUpTo,
+    refreshAfterWrite({ wasAnswered }) {
+      startOver({ offline: !wasAnswered });
+      refresh();
+    },
+    /** Puts Home in doubt until it is next read. */
+    markAsUpdating: () => startOver({ isUpdating: true }),
+  };
+}
