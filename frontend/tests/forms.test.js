@@ -1,0 +1,227 @@
+import { MINUTE } from '@hov-declare/core/limits';
+import { screen } from '@testing-library/react-native';
+import { openBrowserAsync } from 'expo-web-browser';
+import {
+  button,
+  commuter,
+  fill,
+  intercept,
+  launch,
+  openTab,
+  pass,
+  PASSWORD,
+  server,
+  setClocks,
+  signIn,
+  spoken,
+  tap,
+  tapInSheet,
+  toasts,
+  at,
+} from './support/app';
+
+async function openVehicle(prepare) {
+  const sam = await commuter();
+  await prepare?.(sam);
+  await launch();
+  await signIn(sam);
+  await openTab('Vehicles');
+  await tap(/VAN|TYPO/, 'link');
+  return sam;
+}
+const edit = ({ call, van }, changes) => call('PATCH', `/vehicles/${van.id}`, changes);
+const storedVan = async ({ call }) => (await call('GET', '/vehicles')).vehicles[0];
+const withTypo = (sam) => edit(sam, { plate: 'TYPO' });
+
+test("saving a phone number keeps another phone's new name", async () => {
+  const sam = await commuter();
+  await launch();
+  await signIn(sam);
+  await openTab('Account');
+  await tap(/Name and phone/);
+  await sam.call('PATCH', '/account', { name: 'Samira' });
+  fill({ 'Mobile number': '704 555 0199' });
+  await tap('Save');
+  expect(await sam.call('GET', '/account')).toMatchObject({
+    name: 'Samira',
+    phone: '+17045550199',
+  });
+});
+
+test.each([0, MINUTE])(
+  "a nickname keeps another phone's plate correction, %d ms on",
+  async (wait) => {
+    const sam = await openVehicle(withTypo);
+    await edit(sam, { plate: sam.van.plate });
+    await pass(wait);
+    fill({ Nickname: 'Big van' });
+    await tap('Save');
+    expect(await storedVan(sam)).toMatchObject({ plate: sam.van.plate, nickname: 'Big van' });
+  },
+);
+
+test('Check again checks the plate as it has been corrected', async () => {
+  const sam = await openVehicle(withTypo);
+  fill({ Plate: sam.van.plate });
+  await tap('Check again');
+  expect(toasts()).toEqual([`${sam.van.plate}: Verified`]);
+  await tap('Back');
+  expect(screen.queryByText('Discard')).toBeNull();
+});
+
+test('Save with no change checks a rejected vehicle afresh, and gives a verified one no verdict', async () => {
+  const sam = await openVehicle((owner) => owner.load({ goodStanding: false }));
+  const sent = [];
+  intercept(/^patch/, (deliver, { body }) => (sent.push(body), deliver()), { times: 2 });
+  await tap('Save');
+  await sam.load();
+  await pass(MINUTE);
+  await tap(/VAN/, 'link');
+  await tap('Save');
+  expect(sent).toEqual([{}]);
+  expect(toasts()).toEqual([`${sam.van.plate}: Rejected`, 'Nothing to save']);
+});
+
+test('a toll program that cannot answer is not reported as a rejection', async () => {
+  await openVehicle(withTypo);
+  intercept(/^patch/, async (deliver) => {
+    const reply = await deliver();
+    return { ...reply, body: { ...reply.body, checked: false } };
+  });
+  await tap('Check again');
+  expect(toasts()).toEqual(['TYPO could not be checked: the toll program is not answering.']);
+});
+
+test('an edit that would spoil a verified vehicle asks first', async () => {
+  const sam = await openVehicle();
+  fill({ Plate: 'TYPO' });
+  await tap('Save');
+  expect(screen.getByText(`Replace ${sam.van.plate}, which is verified?`)).toBeOnTheScreen();
+  await tap('Keep editing');
+  expect((await storedVan(sam)).verification).toBe('verified');
+  await tap('Save');
+  await tap('Replace verified details');
+  expect(await storedVan(sam)).toMatchObject({ plate: 'TYPO', verification: 'rejected' });
+});
+
+test('the form shows a plate as it will be stored', async () => {
+  await openVehicle();
+  fill({ Plate: 'me&you' });
+  expect(screen.getByText('Saved as MEYOU')).toBeOnTheScreen();
+});
+
+test("an error is spoken, the first field's only, and again at each attempt", async () => {
+  await launch();
+  await tap('Register');
+  await tap('Create account');
+  await tap('Create account');
+  expect(spoken()).toEqual(['Name is required', 'Name is required']);
+});
+
+test('History filters by the plate that was declared, through an edit and a new vehicle', async () => {
+  const sam = await commuter();
+  const { transponderNumber, plate, plateState } = sam.van;
+  const cancelled = async (plan) => {
+    const { id } = await sam.declare(plan);
+    await sam.call('PATCH', `/declarations/${id}`, { action: 'cancel' });
+  };
+  await cancelled();
+  await sam.call('DELETE', `/vehicles/${sam.van.id}`);
+  const again = await sam.call('POST', '/vehicles', { transponderNumber, plate, plateState });
+  await cancelled({ vehicleIds: [again.id] });
+  await sam.load({ transponders: [{ transponderNumber, plate: 'NEW1', plateState }] });
+  await sam.call('PATCH', `/vehicles/${again.id}`, { plate: 'NEW1' });
+  await cancelled({ vehicleIds: [again.id] });
+
+  await launch();
+  await signIn(sam);
+  await openTab('History');
+  await tap('All vehicles');
+  expect(screen.getAllByRole('radio')).toHaveLength(3);
+  await tap(new RegExp(plate), 'radio');
+  expect([screen.getAllByText(plate).length, screen.queryByText('NEW1')]).toEqual([2, null]);
+});
+
+test('History gives a start its seconds, and each time its zone across a clock change', async () => {
+  await setClocks(Date.parse('2027-11-07T01:15:53-04:00'));
+  const sam = await commuter();
+  await sam.declare({ durationMinutes: 60 });
+  await setClocks(Date.parse('2027-11-07T12:00Z'));
+  await launch();
+  await signIn(sam);
+  await openTab('History');
+  expect(screen.getByText('1:30:53 AM EDT to 1:30 AM EST')).toBeOnTheScreen();
+});
+
+describe('with a toll-website login', () => {
+  async function ownerOf(changes) {
+    const sam = await commuter();
+    const login = { username: sam.van.plate, password: 'toll secret' };
+    await sam.load({ webLogin: login, ...changes });
+    await launch();
+    return { ...sam, typed: { Username: login.username, Password: login.password } };
+  }
+
+  test('a forgotten password is reset, and the other phones are signed out', async () => {
+    const sam = await ownerOf();
+    await tap('Forgot password?');
+    const { Username, Password } = sam.typed;
+    fill({ Username, 'Toll-website password': Password, 'New password': 'a newer secret' });
+    await tap('Confirm');
+    expect(sam.card()).toHaveTextContent(/HOV off/);
+    expect((await sam.call('GET', '/home')).code).toBe('signed_out');
+  });
+
+  test('a first sign-in offers the account that it already has', async () => {
+    const sam = await ownerOf();
+    await tap('Use toll-website login');
+    fill(sam.typed);
+    await tap('Sign in');
+    expect(screen.getByText('You already have an account')).toBeOnTheScreen();
+    await tap('Use that account');
+    fill({ Password: PASSWORD });
+    await tap('Sign in');
+    expect(sam.card()).toBeOnTheScreen();
+  });
+
+  test("a partner's transponder is taken only after asking", async () => {
+    const partner = await ownerOf({ email: 'owner@example.com' });
+    await partner.declare({ startAt: new Date(at('17:00')).toISOString() });
+    await tap('Use toll-website login');
+    fill(partner.typed);
+    await tap('Sign in');
+    await tap(/I agree/, 'checkbox');
+    await tap('Sign in');
+    await tap('Add your first vehicle');
+    const { transponderNumber, plate } = partner.van;
+    fill({ 'Transponder number': transponderNumber, Plate: plate, State: 'NC' });
+    await tap('Save');
+    expect(screen.getByText(/you can share one sign-in/)).toBeOnTheScreen();
+    expect((await storedVan(partner)).verification).toBe('verified');
+    await tap('Take transponder');
+    expect(partner.card()).toHaveTextContent(/HOV off/);
+    expect((await storedVan(partner)).rejectReason).toMatch(/cancelled/);
+  });
+});
+
+test('Sign out other phones ends their sign-ins, and keeps this one', async () => {
+  const sam = await commuter();
+  await launch();
+  await signIn(sam);
+  await openTab('Account');
+  await tap('Sign out other phones');
+  await tapInSheet('Confirm');
+  const headers = { authorization: `Bearer ${sam.token}` };
+  expect((await server.answer({ method: 'GET', path: '/home', headers })).status).toBe(401);
+  await pass(MINUTE);
+  expect(button('Sign out')).toBeOnTheScreen();
+});
+
+test('the privacy policy is linked from Register, if the build has its address', async () => {
+  process.env.EXPO_PUBLIC_PRIVACY_URL = 'https://tolls.example.com/privacy';
+  await launch();
+  await tap('Register');
+  await tap('Privacy policy');
+  delete process.env.EXPO_PUBLIC_PRIVACY_URL;
+  expect(openBrowserAsync).toHaveBeenCalledWith('https://tolls.example.com/privacy');
+});
