@@ -1,0 +1,46 @@
+import { cancel, extend } from '@hov-declare/core/declaration';
+import { describeDeclaration, detailAsText } from '../src/utils/declarationDetail';
+import { at, contextFor, declared, suspended, VAN } from './support/cards';
+
+function sharedText(declaration, moment) {
+  const context = contextFor(moment);
+  return detailAsText(describeDeclaration(declaration, context), 'Express Lanes', context);
+}
+
+test('the shared text has all that a dispute needs, with the events in order', () => {
+  const declaration = extend(declared({}, at('08:00:20')), 60, at('09:30:02'));
+  expect(sharedText(declaration, { now: at('09:41:07') }).split('\n')).toEqual([
+    'Express Lanes',
+    'HOV ON, as of Jan 6, 2027, 9:41:07 AM EST',
+    'Reference K7M4-9QXD',
+    'VAN (NC), Transponder 0330VAN',
+    'Aboard 3',
+    'Declared: 8:00:20 AM, Wed, Jan 6, 2027 · EST',
+    'HOV started: 8:15:20 AM, Wed, Jan 6, 2027 · EST',
+    'Extended by 1 h: 9:30:02 AM, Wed, Jan 6, 2027 · EST. End moved from 10:15 AM EST to 11:15 AM EST',
+    'HOV ends: 11:15:20 AM, Wed, Jan 6, 2027 · EST',
+  ]);
+});
+
+test('the detail of a rejected vehicle is red, and says that tolls may apply', () => {
+  const moment = { now: at('09:00'), vehicles: [suspended(VAN)] };
+  expect(describeDeclaration(declared(), contextFor(moment)).look).toBe('problem');
+  expect(sharedText(declared(), moment)).toContain(
+    'Tolls may apply\nVAN: Toll account is suspended.',
+  );
+});
+
+test('an unconfirmed start is marked in what is shared', () => {
+  expect(sharedText(declared(), { now: at('08:20'), asOf: at('08:14'), offline: true })).toContain(
+    'Not confirmed since 8:14 AM',
+  );
+});
+
+test('one that was cancelled before its start has no start or end among its events', () => {
+  const detail = describeDeclaration(
+    cancel(declared(), at('08:05')),
+    contextFor({ now: at('09:00') }),
+  );
+  expect(detail.events.map(({ label }) => label)).toEqual(['Declared', 'Cancelled']);
+  expect(detail).toMatchObject({ look: 'off', status: 'Cancelled', isLive: false });
+});
