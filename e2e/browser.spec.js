@@ -1,0 +1,100 @@
+// What only the web build has to get right.
+import { expect, test } from './support/fixtures.js';
+import { PASSWORD, phoneFor } from './support/phone.js';
+
+const heading = (page, name) => page.getByRole('heading', { name });
+
+test('Back goes back within the app, and asks before a half-filled form is lost', async ({
+  phone,
+  page,
+  server,
+}) => {
+  await phone.open(await server.commuter());
+  await phone.openTab('Vehicles');
+  await phone.tap('Add Vehicle');
+  await phone.fill({ Plate: 'HALF' });
+  await page.goBack();
+  await phone.tap('Keep editing');
+  await expect(phone.field('Plate')).toHaveValue('HALF');
+  await page.goBack();
+  await phone.tap('Discard');
+  await expect(heading(page, 'Vehicles')).toBeVisible();
+  await page.goBack();
+  await expect(phone.button('Declare now')).toBeVisible();
+  await expect(page).toHaveURL(`${server.address}/`);
+});
+
+test('Back from the form that follows registering shows Home', async ({ phone, page }) => {
+  await phone.launch();
+  await phone.tap('Register');
+  await phone.fill({
+    Name: 'Jo',
+    Email: 'jo@example.com',
+    Password: PASSWORD,
+    'Mobile number': '7045550142',
+  });
+  await page.getByRole('checkbox').click();
+  await phone.tap('Create account');
+  await expect(heading(page, 'Add Vehicle')).toBeVisible();
+  await page.goBack();
+  await expect(phone.button('Add your first vehicle')).toBeVisible();
+});
+
+test('Back closes a sheet, and stays on Home', async ({ phone, page, openOnDeclaration }) => {
+  const { card } = await openOnDeclaration('09:00');
+  await phone.tap('Extend');
+  await expect(phone.sheet).toBeVisible();
+  await page.goBack();
+  await expect(phone.sheet).toBeHidden();
+  await expect(card).toContainText('HOV ON');
+});
+
+test('the sign-in outlives its tab, and signing out in one tab clears all', async ({
+  phone,
+  context,
+  server,
+}) => {
+  const sam = await server.commuter();
+  await phone.open(sam);
+  const second = phoneFor(await context.newPage(), server);
+  await second.launch();
+  await expect(second.card(sam.van)).toBeVisible();
+
+  await second.openTab('Account');
+  await second.tap('Sign out');
+  await second.tap('Confirm');
+  await expect(phone.button('Driving')).toBeVisible();
+  await phone.park();
+  await expect(phone.button('Sign in')).toBeVisible();
+  expect(await phone.page.evaluate(() => Object.keys(localStorage))).toEqual([]);
+});
+
+test('a tab that release 1.0.0 signed in stays signed in', async ({ phone, page, server }) => {
+  const sam = await server.commuter();
+  await page.goto(server.address);
+  const saved = { 'hov-declare.owner': sam.user.id, 'hov-declare.token': sam.token };
+  await page.evaluate((items) => void Object.assign(sessionStorage, items), saved);
+  await phone.launch();
+  await expect(phone.card(sam.van)).toBeVisible();
+});
+
+test('the page opts out of translation', async ({ page, server }) => {
+  await page.goto(server.address);
+  await expect(page.locator('html')).toHaveAttribute('translate', 'no');
+});
+
+test('Share copies the detail where the browser cannot share', async ({
+  phone,
+  page,
+  context,
+  openOnDeclaration,
+}) => {
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  await page.addInitScript(() => delete Navigator.prototype.share);
+  const { card, declaration } = await openOnDeclaration('09:00');
+  await card.getByRole('link').click();
+  await phone.tap('Share');
+  await expect
+    .poll(() => page.evaluate(() => navigator.clipboard.readText()))
+    .toContain(`Reference ${declaration.reference}`);
+});
