@@ -1,35 +1,32 @@
 /** Idempotency keys, and the receipts of writes that ended their own token. */
-export function keyQueries({ db, prepared }) {
-  async function findKey(userId, key) {
-    const row = await db
+export const keyQueries = ({ db, prepared, dialect }) => ({
+  findKey: (userId, key) =>
+    db
       .selectFrom('idempotencyKeys')
       .select(['userId', 'fingerprint', 'kind', 'recordId', 'checked'])
       .where('userId', '=', userId)
       .where('key', '=', key)
-      .executeTakeFirst();
-    return row && { ...row, checked: row.checked === 1 };
-  }
+      .executeTakeFirst()
+      .then((row) => row && { ...row, checked: row.checked === 1 }),
 
-  return {
-    findKey,
+  /** Does both in one statement. False if the key is taken, or there is no such user. */
+  lockUserAndClaimKey: (claim) =>
+    prepared('lockUserAndClaimKey', { ...claim, checked: Number(claim.checked) }, ($) => {
+      const values = Object.entries($).map(([column, value]) => value.as(column));
+      return db
+        .insertInto('idempotencyKeys')
+        .columns(Object.keys($))
+        .expression(
+          dialect.locking(db.selectFrom('users').select(values).where('id', '=', $.userId)),
+        )
+        .onConflict((conflict) => conflict.doNothing())
+        .returning('key');
+    }).then((stored) => stored.length === 1),
 
-    /** Stores a key, or resolves to the claim that stored it earlier. */
-    async claimKey(claim) {
-      const stored = await prepared('claimKey', { ...claim, checked: Number(claim.checked) }, ($) =>
-        db
-          .insertInto('idempotencyKeys')
-          .values($)
-          .onConflict((conflict) => conflict.doNothing())
-          .returning('key'),
-      );
-      return stored.length === 1 ? undefined : findKey(claim.userId, claim.key);
-    },
+  findReceipt: (id) =>
+    db.selectFrom('receipts').select('fingerprint').where('id', '=', id).executeTakeFirst(),
 
-    findReceipt: (id) =>
-      db.selectFrom('receipts').select('fingerprint').where('id', '=', id).executeTakeFirst(),
-
-    async insertReceipt(receipt) {
-      await db.insertInto('receipts').values(receipt).execute();
-    },
-  };
-}
+  async insertReceipt(receipt) {
+    await db.insertInto('receipts').values(receipt).execute();
+  },
+});

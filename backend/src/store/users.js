@@ -16,7 +16,8 @@ const toUser = ([row]) => row && { ...row, biometricEnabled: row.biometricEnable
 export function userQueries({ db, prepared, dialect }) {
   const users = () => db.selectFrom('users').select(COLUMNS);
   return {
-    findUser: (id) => users().where('id', '=', id).execute().then(toUser),
+    findUser: (id) =>
+      prepared('findUser', { id }, ($) => users().where('id', '=', $.id)).then(toUser),
 
     /** The user, locked until the transaction ends. */
     lockUser: (id) =>

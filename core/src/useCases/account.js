@@ -45,7 +45,8 @@ export function accountUseCases(context) {
         request: ['change account', details, ...secrets],
         record: { kind: 'user', id: userId },
         prepare: newPassword && (() => preparePasswordChange(userId, currentPassword, newPassword)),
-        async apply({ tx, user }, password) {
+        async apply({ tx }, password) {
+          const user = await tx.findUser(userId);
           const changed = { ...user, ...details };
           if (password) {
             if (user.passwordHash !== password.from) throw wrongPassword();
@@ -61,15 +62,15 @@ export function accountUseCases(context) {
     async deleteAccount(caller) {
       await writeAndSignOut(context, caller, {
         request: ['delete account'],
-        async apply({ tx, user, now }) {
-          const { declarations } = await tx.findVehiclesAndDeclarations(user.id, now);
+        async apply({ tx, userId, now }) {
+          const { declarations } = await tx.findVehiclesAndDeclarations(userId, now);
           for (const declaration of declarations) {
-            if (declaration.userId === user.id && isLive(declaration, now)) {
+            if (declaration.userId === userId && isLive(declaration, now)) {
               await tx.updateDeclaration(cancel(declaration, now));
             }
           }
-          await tx.retainStartedDeclarations(user.id, now);
-          await tx.deleteUser(user.id);
+          await tx.retainStartedDeclarations(userId, now);
+          await tx.deleteUser(userId);
         },
       });
       await store.eraseDeleted();

@@ -20,8 +20,8 @@ async function ownDeclaration(store, userId, id) {
   return declaration;
 }
 
-async function cancelReplaced({ tx, user, now }, id) {
-  const replaced = await ownDeclaration(tx, user.id, id);
+async function cancelReplaced({ tx, userId, now }, id) {
+  const replaced = await ownDeclaration(tx, userId, id);
   if (!awaitsStart(replaced, now)) {
     const what = replaced.cancelledAt === null ? 'has already started' : 'was cancelled';
     throw new Refusal('not_replaceable', `That declaration ${what}, so its time cannot change.`, {

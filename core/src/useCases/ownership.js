@@ -10,9 +10,9 @@ const CAN_TAKE_OVER =
   'Transponder number is linked to another HOV Declare account. Taking it over stops that account from declaring it, and cancels a declaration on it that has not started. If that is someone in your household, you can share one sign-in instead.';
 
 // A vehicle that has since been rejected still blocks the transponder with its live declaration.
-async function findClaims({ tx, user, now }, transponderNumber) {
+async function findClaims({ tx, userId, now }, transponderNumber) {
   const sharing = await tx.findVehiclesByTransponders([transponderNumber]);
-  const others = sharing.filter(({ userId, released }) => userId !== user?.id && !released);
+  const others = sharing.filter((vehicle) => vehicle.userId !== userId && !vehicle.released);
   if (others.length === 0) return [];
   const live = await tx.findLiveDeclarations(transponderNumber, now);
   return others
@@ -68,7 +68,8 @@ export async function claimTransponder(context, locked, vehicle, takeOver) {
   const { transponderNumber, accountNumber } = vehicle;
   const claims = await findClaims(locked, transponderNumber);
   if (claims.length === 0) return true;
-  if (accountNumber !== locked.user.tollAccountNumber) {
+  const { tollAccountNumber } = await locked.tx.findUser(locked.userId);
+  if (accountNumber !== tollAccountNumber) {
     return !claims.some((claim) => isVerified(claim.vehicle));
   }
   if (!takeOver) {

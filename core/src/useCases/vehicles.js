@@ -92,16 +92,16 @@ export function vehicleUseCases(context) {
     writeOnce(context, caller, {
       request: ['rename vehicle', id, nickname],
       record: { kind: 'vehicle', id },
-      async apply({ tx, user }) {
-        const renamed = { ...ownVehicle(await tx.findVehicles(user.id), id), nickname };
+      async apply({ tx, userId }) {
+        const renamed = { ...ownVehicle(await tx.findVehicles(userId), id), nickname };
         await tx.updateVehicle(renamed);
         return vehicleToWire(renamed);
       },
     });
 
   async function editedVehicle(locked, id, { edits, takeOver, keepIfRejected }, answer) {
-    const { tx, user, now } = locked;
-    const { vehicles, declarations } = await tx.findVehiclesAndDeclarations(user.id, now);
+    const { tx, userId, now } = locked;
+    const { vehicles, declarations } = await tx.findVehiclesAndDeclarations(userId, now);
     const vehicle = ownVehicle(vehicles, id);
     const edited = { ...vehicle, ...edits };
     // Another phone may have changed the rest of the pair since the toll program was asked.
@@ -163,8 +163,8 @@ export function vehicleUseCases(context) {
     removeVehicle: (caller, id) =>
       writeOnce(context, caller, {
         request: ['remove vehicle', id],
-        async apply({ tx, user, now }) {
-          const { vehicles, declarations } = await tx.findVehiclesAndDeclarations(user.id, now);
+        async apply({ tx, userId, now }) {
+          const { vehicles, declarations } = await tx.findVehiclesAndDeclarations(userId, now);
           requireIdle(
             declarations,
             ownVehicle(vehicles, id),

@@ -1,7 +1,6 @@
 // Every signed-in write goes through here, so that one key means one write, whatever is lost.
-import { notFound, Refusal } from '../refusal.js';
+import { notFound, Refusal, signedOut } from '../refusal.js';
 import { declarationToWire, userToWire, vehicleToWire } from '../wire.js';
-import { asUser } from './asUser.js';
 
 const NO_RECORD = { kind: 'nothing', id: '' };
 const SETTLED = 'settled';
@@ -41,12 +40,20 @@ async function replay(store, earlier, fingerprint, now) {
   return record;
 }
 
+// Takes the user's lock, and the key if there is one. Resolves to the key's earlier claim, if any.
+async function lockAndClaim(tx, claim) {
+  const { userId, key } = claim;
+  if (key && (await tx.lockUserAndClaimKey(claim))) return undefined;
+  if (!(await tx.lockUser(userId))) throw signedOut();
+  return key && tx.findKey(userId, key);
+}
+
 /**
  * Runs a write under the user's lock, once for the caller's `key`. A repeat gets the `record` as
  * it is now. The key is stored in the write's own transaction, so a refusal leaves no trace of it.
  *
  * `request` tells this write from any other. `prepare` does what is too slow for the lock, and
- * `apply({ tx, user, now }, prepared)` stores the change and gives the reply.
+ * `apply({ tx, userId, now }, prepared)` stores the change and gives the reply.
  */
 export async function writeOnce(context, { userId, key }, write) {
   const { store, clock } = context;
@@ -58,17 +65,16 @@ export async function writeOnce(context, { userId, key }, write) {
   if (known) return replay(store, known, fingerprint, clock.now());
   // A refusal waits until the key is checked, since the first copy may be what caused it.
   const [preparation] = await Promise.allSettled([prepare?.()]);
+  const checked = preparation.value?.checked ?? true;
+  const claim = { userId, key, fingerprint, kind: record.kind, recordId: record.id, checked };
 
-  return asUser(context, userId, async (locked) => {
-    const { tx, now } = locked;
-    const { kind, id: recordId } = record;
-    const checked = preparation.value?.checked ?? true;
-    const earlier =
-      key &&
-      (await tx.claimKey({ userId, key, fingerprint, kind, recordId, checked, createdAt: now }));
+  return store.transaction(async (tx) => {
+    const earlier = await lockAndClaim(tx, { ...claim, createdAt: clock.now() });
+    // A write that waited for the lock is judged by when it ran.
+    const now = clock.now();
     if (earlier) return replay(tx, earlier, fingerprint, now);
     if (preparation.status === 'rejected') throw preparation.reason;
-    return apply(locked, preparation.value);
+    return apply({ tx, userId, now }, preparation.value);
   });
 }
 
@@ -102,11 +108,12 @@ export async function writeAndSignOut(context, caller, { request, apply }) {
 export const writeUseCases = (context) => ({
   /** Taking the key under the user's lock is what shuts out a late arrival. */
   async settleWrite(caller) {
+    const { store, clock } = context;
     const { userId, key } = caller;
     const claim = { userId, key, fingerprint: '', kind: SETTLED, recordId: '', checked: true };
     try {
-      const earlier = await asUser(context, userId, ({ tx, now }) =>
-        tx.claimKey({ ...claim, createdAt: now }),
+      const earlier = await store.transaction((tx) =>
+        lockAndClaim(tx, { ...claim, createdAt: clock.now() }),
       );
       return { applied: Boolean(earlier) && earlier.kind !== SETTLED };
     } catch (error) {
