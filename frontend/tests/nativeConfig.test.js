@@ -3,6 +3,7 @@ import { execFileSync } from 'node:child_process';
 import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { Platform } from 'react-native';
+import appPackage from '../package.json';
 
 const APP = path.join(__dirname, '..');
 
@@ -17,7 +18,8 @@ const cliOutput = (cli, ...args) =>
 const config = cliOutput('cli', 'config', '--type', 'introspect');
 const project = config._internal.modResults[Platform.OS];
 
-test('the app has one build number for both stores', () => {
+test('the app has its package’s version, and one build number for both stores', () => {
+  expect(config.version).toBe(appPackage.version);
   expect(config.android.versionCode).toBeGreaterThan(1);
   expect(config.ios.buildNumber).toBe(String(config.android.versionCode));
 });

@@ -25,7 +25,8 @@ export default {
   },
   offer: {
     title: 'Get reminders?',
-    reason: 'Drivers cannot watch this screen. Reminders warn you before extending closes.',
+    reason: 'Be warned before extending closes, with the phone locked.',
+    reasonInBrowser: 'Be warned before extending closes, while this tab is open.',
     accept: 'Remind me',
     decline: 'No thanks',
     on: 'Reminders are on.',
@@ -33,8 +34,7 @@ export default {
   },
   exactAlarms: {
     title: 'Get reminders on time',
-    reason:
-      'Android can deliver them an hour late, unless “Alarms & reminders” is allowed for HOV Declare.',
+    reason: 'Allow “Alarms & reminders”, or they can be an hour late.',
     open: 'Open setting',
     skip: 'Not now',
   },

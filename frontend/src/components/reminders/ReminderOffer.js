@@ -44,9 +44,7 @@ export default function ReminderOffer() {
       <Question
         icon="notifications"
         title={offer.title}
-        reason={
-          Platform.OS === 'web' ? `${offer.reason} ${words.setting.browserLimit}` : offer.reason
-        }
+        reason={Platform.OS === 'web' ? offer.reasonInBrowser : offer.reason}
         no={{ label: offer.decline, onPress: turnOffReminders }}
         yes={{ label: offer.accept, onPress: accept }}
       />
