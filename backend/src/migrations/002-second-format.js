@@ -18,6 +18,7 @@ function tables(schema) {
     add('cover', 'plate', 'text'),
     add('cover', 'plate_state', 'text'),
     add('cover', 'account_number', 'text'),
+    add('cover', 'reference', 'text'),
     // The toll account that verified it, and whether its transponder was taken from this user.
     add('vehicles', 'account_number', 'text'),
     add('vehicles', 'released', 'integer', orElse(0)),
@@ -43,6 +44,12 @@ function tables(schema) {
 
 const indexes = (schema) => [
   schema.createIndex('declarations_by_reference').on('declarations').column('reference').unique(),
+  // It holds the whole answer to a crossing, which then costs one lookup in place of four.
+  schema.dropIndex('cover_by_transponder_number'),
+  schema
+    .createIndex('cover_by_transponder_number')
+    .on('cover')
+    .columns(['transponder_number', 'live_until', 'start_at', 'declaration_id', 'reference']),
   ...['plate', 'account_number'].map((column) =>
     schema
       .createIndex(`cover_by_${column}`)
@@ -82,7 +89,8 @@ async function describeCover(db, elementsOf, kind) {
     from declarations, ${elementsOf}(${copies}) as copy
     where declarations.id = cover.declaration_id and copy.value ->> 'id' = cover.vehicle_id)`;
   await sql`update cover set plate = ${declared('plate')}, plate_state = ${declared('plateState')},
-    account_number = ${listedAccount('cover')}`.execute(db);
+    account_number = ${listedAccount('cover')},
+    reference = (select reference from declarations where id = cover.declaration_id)`.execute(db);
   await sql`update vehicles set account_number = ${listedAccount('vehicles')}
     where verification = 'verified'`.execute(db);
   await sql`insert into rechecks (transponder_number, write_id)

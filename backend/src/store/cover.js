@@ -8,10 +8,15 @@ export function coverQueries(tools) {
   const { db, prepared } = tools;
 
   // One transponder's declarations never overlap, so only the next to end can cover an instant.
-  const coveringId = () =>
+  // A subquery gives one value, so the id and the reference come joined.
+  const covering = () =>
     db
       .selectFrom('cover')
-      .select(sql`case when start_at <= crossing.at then declaration_id end`.as('id'))
+      .select(
+        sql`case when start_at <= crossing.at then concat_ws(' ', declaration_id, reference) end`.as(
+          'idAndReference',
+        ),
+      )
       .whereRef('cover.transponderNumber', '=', 'crossing.transponderNumber')
       .whereRef('liveUntil', '>', 'crossing.at')
       .orderBy('liveUntil')
@@ -33,21 +38,18 @@ export function coverQueries(tools) {
           )
           .with(
             (cte) => cte('found').materialized(),
-            (query) => query.selectFrom('crossing').select(['place', coveringId().as('id')]),
+            (query) =>
+              query.selectFrom('crossing').select(['place', covering().as('idAndReference')]),
           )
           .selectFrom('found')
-          .select(({ selectFrom }) => [
-            'place',
-            'id',
-            selectFrom('declarations')
-              .select('reference')
-              .whereRef('declarations.id', '=', 'found.id')
-              .as('reference'),
-          ])
-          .where('id', 'is not', null),
+          .select(['place', 'idAndReference'])
+          .where('idAndReference', 'is not', null),
       );
       const covers = crossings.map(() => undefined);
-      for (const row of rows) covers[row.place] = row;
+      for (const { place, idAndReference } of rows) {
+        const [id, reference] = idAndReference.split(' ');
+        covers[place] = { id, reference };
+      }
       return covers;
     },
 

@@ -10,6 +10,7 @@ const COVER = {
   accountNumber: 'text',
   startAt: 'bigint',
   liveUntil: 'bigint',
+  reference: 'text',
 };
 
 const toRow = (declaration) => ({
@@ -59,6 +60,7 @@ export function declarationQueries(tools) {
         accountNumber: vehicles.find(({ id }) => id === vehicleId).accountNumber,
         startAt: row.startAt,
         liveUntil: row.liveUntil,
+        reference: row.reference,
       }));
       return writeBoth(
         'insertDeclaration',

@@ -3,11 +3,9 @@ import { declarationListQueries } from './declarationLists.js';
 import { declarationQueries } from './declarations.js';
 import { failureQueries } from './failures.js';
 import { keyQueries } from './keys.js';
-import { openPostgres } from './postgres.js';
 import { createPreparedQueries } from './prepared.js';
 import { recheckQueries } from './rechecks.js';
 import { sessionQueries } from './sessions.js';
-import { openSqlite } from './sqlite.js';
 import { tollAccountQueries } from './tollAccounts.js';
 import { upkeepQueries } from './upkeep.js';
 import { userQueries } from './users.js';
@@ -38,7 +36,9 @@ const RETRIES = 4;
  */
 export async function openStore(settings) {
   const hotQueries = createPreparedQueries();
-  const database = await (settings.url ? openPostgres : openSqlite)(settings, hotQueries.names);
+  // Only the driver in use is loaded, which a short command notices.
+  const { openDatabase } = await (settings.url ? import('./postgres.js') : import('./sqlite.js'));
+  const database = await openDatabase(settings, hotQueries.names);
 
   function storeOver(db, transaction) {
     const prepared = (name, values, build) => hotQueries.run(db, name, values, build);

@@ -64,7 +64,7 @@ const poolForKysely = (pool, statementNames) => ({
 });
 
 /** Opens and migrates a PostgreSQL database. Queries in `statementNames` become named statements. */
-export async function openPostgres({ url, poolSize }, statementNames) {
+export async function openDatabase({ url, poolSize }, statementNames) {
   // A migration may rightly run, or wait for another instance, longer than any request.
   const patient = new Kysely({
     dialect: new PostgresDialect({ pool: createPool({ connectionString: url, max: 1 }) }),

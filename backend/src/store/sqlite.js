@@ -79,7 +79,7 @@ async function whenUnlocked(action, deadline) {
 }
 
 /** Opens and migrates a SQLite file. Queries in `statementNames` are prepared once. */
-export async function openSqlite({ file }, statementNames) {
+export async function openDatabase({ file }, statementNames) {
   await prepareSqliteFile(file);
   const writing = new Database(file, { timeout: 0 });
   for (const pragma of ['synchronous = FULL', 'foreign_keys = ON', 'secure_delete = ON']) {
