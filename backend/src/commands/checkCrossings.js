@@ -1,78 +1,36 @@
+import { on } from 'node:events';
 import { pipeline } from 'node:stream/promises';
-import { createCorridor } from '@hov-declare/core/corridor';
-import { readCells, readTransponderNumber } from './cells.js';
-import { answerCrossings } from './crossings/answers.js';
-import { columnKey, openTable } from './csv/table.js';
-import { toCsv } from './csv/write.js';
-import { requireDatabase, withService } from './database.js';
-import { createDateOrder } from './crossings/dateOrder.js';
-import { counted, problemOf, say, showProgress } from './report.js';
-import { timeReader } from './crossings/times.js';
+import { Worker } from 'node:worker_threads';
+import { counted, say, showProgress } from './report.js';
 
-const COLUMNS = ['transponder_number', 'crossed_at'];
-const ADDED = ['hov', 'reference', 'problem'];
-
-// A column of the file's own, such as a lane's `reference`, must not be taken for our answer.
-const apartFromAdded = (name) => (ADDED.includes(columnKey(name)) ? `input_${name}` : name);
-
-// Cells beyond the header go last, so that the answer stays in its columns.
-function outputRow(cells, width, added) {
-  if (cells.length === width) return cells.concat(added);
-  const own = Array.from({ length: width }, (_, at) => cells[at] ?? '');
-  return own.concat(added, cells.slice(width));
-}
-
-function crossingReader(file, places, { program, clock }) {
-  const corridor = createCorridor(program);
-  const dateOrder = createDateOrder(file, 'crossed_at', corridor.wallTime(clock.now()));
-  const readers = {
-    transponder_number: readTransponderNumber,
-    crossed_at: timeReader(corridor, program.zoneNames, dateOrder.readDays),
-  };
-  function read(row) {
-    const { values, problem } = row.problem ? row : readCells(row.cells, places, readers);
-    if (problem) return { problem };
-    return { transponderNumber: values.transponder_number, ...values.crossed_at };
-  }
-  return async (rows) => {
-    await dateOrder.prepareFor(rows.map(({ cells }) => cells[places.crossed_at] ?? ''));
-    return rows.map(read);
-  };
-}
+const WORKER = new URL('crossings/worker.js', import.meta.url);
+// The work holds about 20 MB, but on a large machine Node lets garbage reach ten times that. Only
+// a worker's heap can be sized from inside a program.
+const HEAP = { maxYoungGenerationSizeMb: 24, maxOldGenerationSizeMb: 128 };
 
 /** Writes the file's rows with their answers. Resolves to the number of rows that have none. */
 export async function checkCrossings(config, file) {
-  const { header, places, batches } = await openTable(file, COLUMNS);
-  if (!config.demo) await requireDatabase(config.database);
-  const tally = { rows: 0, hov: 0, problems: 0 };
+  const worker = new Worker(WORKER, { workerData: { config, file }, resourceLimits: HEAP });
+  let [rows, hov, unanswered] = [0, 0, 0];
 
-  async function* answeredText(useCases) {
-    const readCrossings = crossingReader(file, places, useCases);
-    yield toCsv([[...header.map(apartFromAdded), ...ADDED]]);
-    for await (const rows of batches) {
-      const answers = await answerCrossings(useCases, await readCrossings(rows));
-      const problems = [];
-      const output = rows.map(({ line, cells }, at) => {
-        const { hov, reference, problem } = answers[at];
-        if (hov) tally.hov++;
-        if (problem) problems.push(problemOf({ line, problem }));
-        const added = problem ? ['', '', problems.at(-1)] : [String(hov), reference ?? '', ''];
-        return outputRow(cells, header.length, added);
-      });
-      tally.rows += rows.length;
-      tally.problems += problems.length;
+  async function* answeredText() {
+    for await (const [batch] of on(worker, 'message')) {
+      if (batch === null) return;
+      const { csv, problems = [], rowCount = 0, hovCount = 0 } = batch;
+      rows += rowCount;
+      hov += hovCount;
+      unanswered += problems.length;
       await say(problems);
-      yield toCsv(output);
-      showProgress(`Checked ${counted(tally.rows, 'crossing')}`);
+      showProgress('');
+      yield csv;
+      showProgress(`Checked ${counted(rows, 'crossing')}`);
+      worker.postMessage('next');
     }
   }
 
-  await withService(config, ({ useCases }) =>
-    pipeline(answeredText(useCases), process.stdout, { end: false }),
-  );
-  const { rows, hov, problems } = tally;
+  await pipeline(answeredText, process.stdout, { end: false });
   await say([
-    `Checked ${counted(rows, 'crossing')}: ${counted(hov)} HOV, ${counted(rows - hov - problems)} not HOV, ${counted(problems)} with a problem.`,
+    `Checked ${counted(rows, 'crossing')}: ${counted(hov)} HOV, ${counted(rows - hov - unanswered)} not HOV, ${counted(unanswered)} with a problem.`,
   ]);
-  return problems;
+  return unanswered;
 }

@@ -7,6 +7,7 @@ import { CellProblem } from '../problems.js';
 const MAX_LENGTH = 80;
 const DATE_AND_TIME =
   /^(.+?)(?:T|,? (?:AT |- )?)(\d\d?):(\d\d)(?::(\d\d)(?:[.,](\d+))?)? ?(?:([AP])\.?M\.?)? ?(.*)$/;
+const ODD_SPACE = /\s{2,}|[^\S ]/g;
 const COMPACT = /^(\d{4})(\d\d)(\d\d)T(\d\d)(\d\d)(\d\d)/;
 const OFFSET = /^(?:UTC|GMT)?([+-])(\d\d?)(?::?([0-5]\d))?$/;
 const UTC = /^(Z|UTC|GMT)$/;
@@ -27,7 +28,7 @@ const DOUBTS = {
 };
 
 const normalised = (cell) =>
-  unmarked(cell).toUpperCase().replace(/\s+/g, ' ').replace(COMPACT, '$1-$2-$3T$4:$5:$6');
+  unmarked(cell).toUpperCase().replace(ODD_SPACE, ' ').replace(COMPACT, '$1-$2-$3T$4:$5:$6');
 
 function timeOfDay([, , hours, minutes, seconds = '0', fraction = '', half]) {
   if (hours > (half ? 12 : 23) || minutes > 59 || seconds > 59) return null;

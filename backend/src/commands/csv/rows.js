@@ -6,6 +6,7 @@ import { MAX_ROW_LENGTH } from './lines.js';
 
 const MAX_CELL_LENGTH = 10_000;
 const MAX_ROW_LINES = 100;
+const MAX_BATCH_LINES = 2000;
 const NOT_UTF8 = '\ufffd';
 const LONG_NUMBER = /(\d[ -]?){8}/;
 
@@ -97,15 +98,18 @@ function takeRows(lines, end, firstLine, layout) {
 export async function* readRows(batches, firstLine, layout) {
   let waiting = [];
   let line = firstLine;
-  function take(end) {
-    const { rows, taken } = takeRows(waiting, end, line, layout);
-    waiting = waiting.slice(taken);
-    line += taken;
-    return rows;
+  function* takeAllBut(spare) {
+    while (waiting.length > spare) {
+      const end = Math.min(waiting.length - spare, MAX_BATCH_LINES);
+      const { rows, taken } = takeRows(waiting, end, line, layout);
+      waiting = waiting.slice(taken);
+      line += taken;
+      yield rows;
+    }
   }
   for await (const lines of batches) {
     waiting = waiting.concat(lines);
-    if (waiting.length > MAX_ROW_LINES) yield take(waiting.length - MAX_ROW_LINES);
+    yield* takeAllBut(MAX_ROW_LINES);
   }
-  if (waiting.length > 0) yield take(waiting.length);
+  yield* takeAllBut(0);
 }
