@@ -1,4 +1,4 @@
 #!/usr/bin/env node
 import { main } from '../src/commands/index.js';
 
-await main(process.argv.slice(2), process.env);
+await main(process.argv.slice(2));

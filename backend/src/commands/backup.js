@@ -2,6 +2,7 @@ import { lstatSync, mkdtempSync, renameSync, rmSync } from 'node:fs';
 import { open } from 'node:fs/promises';
 import path from 'node:path';
 import Database from 'better-sqlite3';
+import { readConfig } from '../config.js';
 import { requireDatabase } from './database.js';
 import { CommandError } from './problems.js';
 import { say, showProgress } from './report.js';
@@ -27,7 +28,8 @@ function copySnapshot(source, target) {
 }
 
 /** Copies the SQLite database to `file`, which appears only once it is whole. */
-export async function backup({ database }, file) {
+export async function backup(file) {
+  const { database } = readConfig(process.env);
   if (database.url) {
     throw new CommandError(
       'backup copies SQLite only. For PostgreSQL, run: (umask 077; pg_dump --format=custom --file=backup.dump "$DATABASE_URL")',

@@ -9,8 +9,8 @@ const WORKER = new URL('crossings/worker.js', import.meta.url);
 const HEAP = { maxYoungGenerationSizeMb: 24, maxOldGenerationSizeMb: 128 };
 
 /** Writes the file's rows with their answers. Resolves to the number of rows that have none. */
-export async function checkCrossings(config, file) {
-  const worker = new Worker(WORKER, { workerData: { config, file }, resourceLimits: HEAP });
+export async function checkCrossings(file) {
+  const worker = new Worker(WORKER, { workerData: { file }, resourceLimits: HEAP });
   let [rows, hov, unanswered] = [0, 0, 0];
 
   async function* answeredText() {

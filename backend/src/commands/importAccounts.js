@@ -1,4 +1,5 @@
 import { setTimeout as pause } from 'node:timers/promises';
+import { readConfig } from '../config.js';
 import { findListings, flagDamage } from './accounts/listings.js';
 import { planAccounts } from './accounts/plan.js';
 import { readAccountRows } from './accounts/rows.js';
@@ -67,7 +68,8 @@ async function importRows({ useCases, toll }, rows, database, isDryRun) {
 }
 
 /** Loads the file's toll accounts. Resolves to the number of rows that were left out. */
-export async function importAccounts(config, file, { isDryRun }) {
+export async function importAccounts(file, { isDryRun }) {
+  const config = readConfig(process.env);
   const { database } = config;
   // An account's rows can be anywhere, so nothing is loaded until the whole file is read.
   const rows = await readAccountRows(file);

@@ -45,11 +45,6 @@ function readVersion() {
   return JSON.parse(readFileSync(manifest, 'utf8')).version;
 }
 
-async function readSettings(environment) {
-  const { readConfig } = await import('../config.js');
-  return readConfig(environment);
-}
-
 // A fault in the set-up, the file or the system needs its message. A bug needs its stack.
 async function explain(error) {
   const { SettingsError } = await import('../config.js');
@@ -57,7 +52,7 @@ async function explain(error) {
   return isExpected ? error.message || error.code : error;
 }
 
-async function runCommand(args, environment) {
+async function runCommand(args) {
   const { values, positionals } = parseArgs({ args, options: OPTIONS, allowPositionals: true });
   if (values.help || values.version) {
     console.log(values.help ? HELP : readVersion());
@@ -69,16 +64,16 @@ async function runCommand(args, environment) {
   if (!file || others.length > 0) throw misuse(`${name} takes one file.`);
   if (isDryRun && name !== 'import-accounts') throw misuse(`${name} has no --dry-run.`);
 
-  const config = await readSettings(environment);
   const command = await COMMANDS.get(name)();
-  const problemCount = await command(config, file, { isDryRun });
+  const problemCount = await command(file, { isDryRun });
   return problemCount > 0 ? EXIT.rowsUnread : EXIT.done;
 }
 
-async function serve(environment) {
+async function serve() {
   try {
+    const { readConfig } = await import('../config.js');
     const server = await import('../server.js');
-    await server.serve(await readSettings(environment));
+    await server.serve(readConfig(process.env));
   } catch (error) {
     console.error('HOV Declare could not start.', await explain(error));
     process.exit(EXIT.couldNotServe);
@@ -88,12 +83,12 @@ async function serve(environment) {
 const flushed = (stream) => new Promise((resolve) => stream.write('', resolve));
 
 /** Runs `hov-declare` with these arguments. */
-export async function main(args, environment) {
-  if (args.length === 0) return serve(environment);
+export async function main(args) {
+  if (args.length === 0) return serve();
   const outputs = [process.stdout, process.stderr];
   // A reader that leaves early, as `head` does, must not crash an import halfway.
   for (const output of outputs) output.on('error', () => {});
-  const code = await runCommand(args, environment).catch(async (error) => {
+  const code = await runCommand(args).catch(async (error) => {
     if (error.code !== 'EPIPE') console.error('hov-declare:', await explain(error));
     return EXIT.failed;
   });

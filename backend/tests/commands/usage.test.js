@@ -34,7 +34,9 @@ test('a mistake on the command line is named, and nothing is served or made', as
 });
 
 test('a command names the settings that it lacks', async () => {
-  const { code, stderr } = await run({}, 'backup', newPath());
-  assert.equal(code, 2);
-  assert.match(stderr, /CORRIDOR_TIME_ZONE is required/);
+  for (const command of ['import-accounts', 'check-crossings', 'backup']) {
+    const { code, stderr } = await run({}, command, newPath());
+    assert.equal(code, 2);
+    assert.match(stderr, /^hov-declare: Check these settings:\n  CORRIDOR_TIME_ZONE is required/);
+  }
 });

@@ -2,7 +2,7 @@
 import { once } from 'node:events';
 import { parentPort, workerData } from 'node:worker_threads';
 import { createCorridor } from '@hov-declare/core/corridor';
-import { SettingsError } from '../../config.js';
+import { readConfig, SettingsError } from '../../config.js';
 import { readCells, readTransponderNumber } from '../cells.js';
 import { columnKey, openTable } from '../csv/table.js';
 import { toCsv } from '../csv/write.js';
@@ -21,7 +21,7 @@ const apartFromAdded = (name) => (ADDED.includes(columnKey(name)) ? `input_${nam
 
 // Cells beyond the header go last, so that the answer stays in its columns.
 function outputRow(cells, width, added) {
-  if (cells.length === width) return cells.concat(added);
+  if (cells.length === width) return [...cells, ...added];
   const own = Array.from({ length: width }, (_, at) => cells[at] ?? '');
   return own.concat(added, cells.slice(width));
 }
@@ -36,7 +36,8 @@ function crossingReader(file, places, { program, clock }) {
   function read(row) {
     const { values, problem } = row.problem ? row : readCells(row.cells, places, readers);
     if (problem) return { problem };
-    return { transponderNumber: values.transponder_number, ...values.crossed_at };
+    const { instants, doubt } = values.crossed_at;
+    return { transponderNumber: values.transponder_number, instants, doubt };
   }
   return async (rows) => {
     await dateOrder.prepareFor(rows.map(({ cells }) => cells[places.crossed_at] ?? ''));
@@ -61,7 +62,8 @@ async function handOver(batch) {
   await once(parentPort, 'message');
 }
 
-async function answerFile({ config, file }) {
+async function answerFile({ file }) {
+  const config = readConfig(process.env);
   const { header, places, batches } = await openTable(file, COLUMNS);
   if (!config.demo) await requireDatabase(config.database);
   // Cover is a matter of record, so the toll system is not needed.
