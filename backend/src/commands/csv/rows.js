@@ -6,7 +6,7 @@ import { MAX_ROW_LENGTH } from './lines.js';
 
 const MAX_CELL_LENGTH = 10_000;
 const MAX_ROW_LINES = 100;
-const MAX_BATCH_LINES = 2000;
+const MAX_BATCH_CELLS = 8000;
 const NOT_UTF8 = '\ufffd';
 const LONG_NUMBER = /(\d[ -]?){8}/;
 
@@ -51,9 +51,10 @@ function joinLines(lines, { delimiter, width }) {
     if (looksLikeRow(next)) rowsSeen++;
     if (rowsSeen > 1 || text.length > MAX_ROW_LENGTH) return null;
     if (!next.includes('"')) continue;
-    const parsed = parse(text, delimiter);
-    if (parsed.errors.length === 0) return { text, count, cells: parsed.data[0] };
-    if (!isStillOpen(parsed)) return null;
+    const ending = parse(`"${next}`, delimiter);
+    if (isStillOpen(ending)) continue;
+    const { data, errors } = parse(text, delimiter);
+    return errors.length === 0 ? { text, count, cells: data[0] } : null;
   }
   return null;
 }
@@ -76,9 +77,13 @@ function rowAt(lines, index, line, layout) {
 
 // Reads the rows that start before `lines[end]`. The later lines are there to finish them.
 function takeRows(lines, end, firstLine, layout) {
-  const { data, errors } = parse(lines.slice(0, end).join('\n'), layout.delimiter);
-  if (errors.length === 0 && data.length === end) {
-    const rows = data.map((cells, at) => checkedRow(firstLine + at, cells, lines[at], layout));
+  const text = lines.slice(0, end).join('\n');
+  // Papa Parse keeps an error for each misplaced quote, so it is not given a huge text at once.
+  const whole = text.length <= 2 * MAX_ROW_LENGTH && parse(text, layout.delimiter);
+  if (whole && whole.errors.length === 0 && whole.data.length === end) {
+    const rows = whole.data.map((cells, at) =>
+      checkedRow(firstLine + at, cells, lines[at], layout),
+    );
     return { rows, taken: end };
   }
   const rows = [];
@@ -100,7 +105,7 @@ export async function* readRows(batches, firstLine, layout) {
   let line = firstLine;
   function* takeAllBut(spare) {
     while (waiting.length > spare) {
-      const end = Math.min(waiting.length - spare, MAX_BATCH_LINES);
+      const end = Math.min(waiting.length - spare, Math.ceil(MAX_BATCH_CELLS / layout.width));
       const { rows, taken } = takeRows(waiting, end, line, layout);
       waiting = waiting.slice(taken);
       line += taken;
