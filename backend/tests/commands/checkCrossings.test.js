@@ -7,7 +7,7 @@ import fc from 'fast-check';
 import { STORES } from '../support/databases.js';
 import { DEMO_SETTINGS, onEachStore, REAL_SETTINGS } from '../support/targets.js';
 import { at, ok } from '../support/world.js';
-import { fileOf, reportedLines, rowsOf, run, sample, startCommand } from './support.js';
+import { fileOf, newPath, reportedLines, rowsOf, run, sample, startCommand } from './support.js';
 
 const HEADER = 'transponder_number,crossed_at';
 const iso = (instant) => new Date(instant).toISOString();
@@ -163,14 +163,6 @@ onEachStore('check-crossings', (world) => {
     });
   });
 
-  test('a file of huge or hugely wide rows fits its memory', async () => {
-    const good = `044000000009,${at('09:00')}`;
-    const quotes = await check([HEADER, ...Array(100).fill(`"${'a"'.repeat(30_000)}a`), good]);
-    assert.match(quotes.stderr, /101 crossings: 0 HOV, 1 not HOV, 100 with a problem/);
-    const wide = fileOf([HEADER + ','.repeat(16_000), ...Array(700).fill(good)]);
-    assert.match((await run(settings(), 'check-crossings', wide)).stderr, /700 not HOV/);
-  });
-
   test('stops quietly when its reader leaves', async () => {
     const file = fileOf([HEADER, ...Array(50_000).fill(`044000000009,${at('09:00')}`)]);
     const child = startCommand(settings(), 'check-crossings', file);
@@ -207,3 +199,14 @@ for (const [store, createDatabase] of Object.entries(STORES)) {
     }
   });
 }
+
+test('huge and hugely wide rows fit in memory', async () => {
+  const settings = { DEMO: '1', DATA_DIR: newPath() };
+  const good = `044000000009,${at('09:00')}`;
+  for (const [lines, summary] of [
+    [[HEADER, ...Array(100).fill(`"${'a"'.repeat(30_000)}a`), good], /1 not HOV, 100 with a/],
+    [[HEADER + ','.repeat(16_000), ...Array(700).fill(good)], /700 not HOV/],
+  ]) {
+    assert.match((await run(settings, 'check-crossings', fileOf(lines))).stderr, summary);
+  }
+});

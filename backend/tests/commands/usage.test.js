@@ -37,6 +37,6 @@ test('a command names the settings that it lacks', async () => {
   for (const command of ['import-accounts', 'check-crossings', 'backup']) {
     const { code, stderr } = await run({}, command, newPath());
     assert.equal(code, 2);
-    assert.match(stderr, /^hov-declare: Check these settings:\n  CORRIDOR_TIME_ZONE is required/);
+    assert.match(stderr, /^hov-declare: Check these settings:\n {2}CORRIDOR_TIME_ZONE is required/);
   }
 });
