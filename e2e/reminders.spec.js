@@ -1,5 +1,6 @@
+import { devices } from '@playwright/test';
 import { expect, test } from './support/fixtures.js';
-import { at, ok } from './support/phone.js';
+import { at } from './support/phone.js';
 
 /** Keeps each real notification that the page makes, and what the browser then did with it. */
 const recordNotifications = (page) =>
@@ -32,6 +33,7 @@ test('a browser notification fires before extending closes, and opens Home', asy
   await phone.stopClock(at('08:00'));
   await phone.open(sam);
   await phone.tap('Declare now');
+  // With the clock stopped, the guard against double taps would never lift.
   await page.clock.runFor(1000);
   await phone.attest();
   await phone.tap('Confirm');
@@ -62,14 +64,23 @@ test('a browser notification fires before extending closes, and opens Home', asy
   await expect(phone.card(sam.van)).toContainText('HOV ON');
 });
 
-test('a browser that refuses says how to allow it', async ({ page, phone, server }) => {
-  await page.context().grantPermissions([]);
-  const sam = await server.commuter();
-  ok(await sam.declare(sam.van));
-  await phone.open(sam);
+async function expectRefusal({ page, phone, server }) {
+  await phone.open(await server.commuter());
   await phone.openTab('Account');
   const remindersSwitch = page.getByRole('switch', { name: 'Reminders' });
   await remindersSwitch.click();
-  await expect(phone.text(/Allow them in its site settings/)).toBeVisible();
+  await expect(phone.text(/On a computer, allow them in its site settings/)).toBeVisible();
   await expect(remindersSwitch).not.toBeChecked();
+}
+
+test('a browser that refuses says how to allow it', async ({ page, phone, server }) => {
+  await page.context().grantPermissions([]);
+  await expectRefusal({ page, phone, server });
+});
+
+test.describe('in Android’s browser', () => {
+  test.use({ userAgent: devices['Pixel 7'].userAgent, permissions: ['notifications'] });
+
+  test('reminders never read as on', ({ page, phone, server }) =>
+    expectRefusal({ page, phone, server }));
 });

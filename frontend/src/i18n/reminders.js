@@ -20,7 +20,7 @@ export default {
     browserLimit: 'They work only in a computer’s browser, while this tab is open.',
     refused: 'Notifications are not allowed for this app. Allow them in Settings to get reminders.',
     refusedInBrowser:
-      'This browser does not allow notifications here. Allow them in its site settings, then turn this on.',
+      'This browser does not allow notifications. On a computer, allow them in its site settings, then turn this on.',
     openSettings: 'Open Settings',
   },
   offer: {

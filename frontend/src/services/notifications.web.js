@@ -31,11 +31,13 @@ function showWhenDue(notifications) {
   notifications.filter(({ at }) => at <= now).forEach(show);
 }
 
-// `Notification` is missing in some browsers.
-export const mayNotify = async () => window.Notification?.permission === 'granted';
+// An iPhone's browser has no `Notification`. Android's grants the permission, and then throws.
+const canNotify = () => Boolean(window.Notification) && !/Android/.test(navigator.userAgent);
+
+export const mayNotify = async () => canNotify() && window.Notification.permission === 'granted';
 
 export const askToNotify = async () =>
-  (await window.Notification?.requestPermission()) === 'granted';
+  canNotify() && (await window.Notification.requestPermission()) === 'granted';
 
 export const watchNotifications = opened.subscribe;
 
