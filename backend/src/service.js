@@ -6,7 +6,7 @@ import { SettingsError } from './config.js';
 import { hasher, newToken } from './secrets.js';
 import { openStore } from './store/index.js';
 import { guardToll } from './toll/guard.js';
-import { loadTollModule } from './toll/program.js';
+import { loadTollModule } from './toll/module.js';
 
 const WRONG_MODE = {
   demo: 'This database holds demo logins, which are public. Serve it with DEMO=1, or use a new one.',

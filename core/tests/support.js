@@ -12,7 +12,7 @@ export const VAN = { id: 'van', plate: '7KDM214', plateState: 'NC', transponderN
 
 export const declared = (now, plan) =>
   newDeclaration(
-    { id: 'trip', userId: 'sam', vehicles: [VAN], occupants: 3, durationMinutes: 120, ...plan },
+    { id: 'one', userId: 'sam', vehicles: [VAN], occupants: 3, durationMinutes: 120, ...plan },
     now,
   );
 

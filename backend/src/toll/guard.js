@@ -1,4 +1,3 @@
-import * as field from '@hov-declare/core/fields';
 import { Refusal } from '@hov-declare/core/refusal';
 import * as z from 'zod/mini';
 import { StoreUnavailable } from '../store/unavailable.js';
@@ -17,7 +16,7 @@ const ANSWERS = {
   checkLogin: z.nullable(
     z.object({
       accountNumber,
-      name: field.name,
+      name: words,
       email: z.nullish(z.union([z.literal(''), words])),
     }),
   ),

@@ -1,16 +1,2 @@
-import { pathToFileURL } from 'node:url';
-import { tollFromTables } from '@hov-declare/core/tollTables';
-import { SettingsError } from '../config.js';
-
-/** The toll program that answers from the loaded accounts, unless TOLL_MODULE names another. */
-export const createTollProgram = tollFromTables;
-
-/** The `createTollProgram` of the module at `file`, or the built-in one if there is no file. */
-export async function loadTollModule(file) {
-  if (!file) return createTollProgram;
-  const loaded = await import(pathToFileURL(file)).catch((error) => {
-    throw new SettingsError(`TOLL_MODULE could not be loaded: ${error.message}`);
-  });
-  if (typeof loaded.createTollProgram === 'function') return loaded.createTollProgram;
-  throw new SettingsError(`TOLL_MODULE must export createTollProgram(), and ${file} does not.`);
-}
+// The built-in toll program, which answers from the accounts that the back office loads.
+export { tollFromTables as createTollProgram } from '@hov-declare/core/tollTables';
