@@ -13,7 +13,8 @@ const GAP_PER_WRITING_TIME = 0.5;
 function* inBatches(accounts) {
   let batch = [];
   let rowCount = 0;
-  for (const account of accounts) {
+  // In the order of their index, a batch's accounts share pages, so far fewer are written.
+  for (const account of accounts.toSorted((a, b) => (a.accountNumber < b.accountNumber ? -1 : 1))) {
     batch.push(account);
     rowCount += account.transponders.length || 1;
     if (rowCount < ROWS_PER_BATCH) continue;

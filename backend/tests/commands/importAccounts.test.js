@@ -253,12 +253,12 @@ for (const [store, createDatabase] of Object.entries(STORES)) {
         .importRows([
           row(sam.account.number, '099000000001'),
           ...manyRows(20_000),
-          row('NEW', transponderNumber, plate),
+          row('Z-1', transponderNumber, plate),
         ])
         .then((outcome) => (result = outcome));
       while (!result) ok(await sam.cancel(ok(await sam.declare(sam.van))));
       assert.equal(result.code, 0, result.stderr);
-      assert.ok((await office.listed()).includes(`NEW ${transponderNumber} ${plate}`));
+      assert.ok((await office.listed()).includes(`Z-1 ${transponderNumber} ${plate}`));
     });
   });
 }
