@@ -16,15 +16,14 @@ const healthEndpoint = ({ store, toll }) => ({
   run: () => store.ping().then(() => ({ status: 'ok', toll: toll.state() })),
 });
 
-const callOf = (request) => ({
+// Only the calls that anyone can make are throttled by address.
+const callOf = (request, { access }) => ({
   caller: request.caller,
   headers: request.headers,
   params: request.params,
   query: request.query,
   body: request.body,
-  get ip() {
-    return networkOf(request.ip);
-  },
+  ip: access === 'public' ? networkOf(request.ip) : undefined,
 });
 
 function schemaOf({ name, summary, access = 'user', input = {}, reply, ...endpoint }) {
@@ -68,7 +67,7 @@ export async function apiRoutes(api, { service, config }) {
       schema: schemaOf(endpoint),
       onRequest: guards[endpoint.access ?? 'user'](endpoint),
       async handler(request, reply) {
-        const result = await endpoint.run(useCases, callOf(request));
+        const result = await endpoint.run(useCases, callOf(request, endpoint));
         // A stored reply would be a stale status.
         return reply.code(status).header('cache-control', 'no-store').send(result);
       },

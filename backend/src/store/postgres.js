@@ -16,6 +16,8 @@ types.setTypeParser(pg.types.builtins.INT8, Number);
 
 const DIALECT = {
   jsonElements: sql`jsonb_array_elements`,
+  jsonObject: sql`json_build_object`,
+  jsonList: sql`json_agg`,
   isOneOf: (column, values) => sql`${sql.ref(column)} = any(${values})`,
   locking: (query) => query.forNoKeyUpdate(),
   // One statement, and so one round trip, makes both writes.

@@ -1,4 +1,4 @@
-// Column lists and row readers. Aliases keep a vehicle's columns apart from a declaration's.
+// Rows to and from JSON, in SQL that both databases read, and a declaration's columns.
 import { sql } from 'kysely';
 
 /** Many rows as one parameter: a JSON list, to be read back by `jsonRows`. */
@@ -30,58 +30,31 @@ export const rowsOf = (tools, rows, columns) => jsonRows(tools, toJsonRows(rows,
 export const isAmong = (tools, rows, columns) =>
   sql`(${sql.join(Object.keys(columns).map((name) => sql.ref(name)))}) in ${rowsOf(tools, rows, columns)}`;
 
-export const VEHICLE_COLUMNS = [
-  'vehicles.id as vehicleId',
-  'vehicles.userId as vehicleUserId',
-  'vehicles.createdAt as vehicleCreatedAt',
-  'vehicles.transponderNumber',
-  'vehicles.plate',
-  'vehicles.plateState',
-  'vehicles.nickname',
-  'vehicles.verification',
-  'vehicles.rejectReason',
-  'vehicles.accountNumber',
-  'vehicles.released',
+/** An aggregate: the rows of `table`, in this `order`, as the JSON text of a list of objects. */
+export function asJsonList({ dialect }, table, columns, order) {
+  const fields = columns.flatMap((name) => [sql.lit(name), sql.ref(`${table}.${name}`)]);
+  const list = sql`${dialect.jsonList}(${dialect.jsonObject}(${sql.join(fields)}) order by ${sql.ref(order)})`;
+  return sql`coalesce(cast(${list} as text), '[]')`.as('list');
+}
+
+export const DECLARATION_FIELDS = [
+  'id',
+  'reference',
+  'userId',
+  'vehicles',
+  'occupants',
+  'source',
+  'createdAt',
+  'startAt',
+  'endAt',
+  'cancelledAt',
+  'extensions',
 ];
 
-export const toVehicle = (row) => ({
-  id: row.vehicleId,
-  userId: row.vehicleUserId,
-  transponderNumber: row.transponderNumber,
-  plate: row.plate,
-  plateState: row.plateState,
-  nickname: row.nickname,
-  verification: row.verification,
-  rejectReason: row.rejectReason,
-  accountNumber: row.accountNumber,
-  released: row.released === 1,
-  createdAt: row.vehicleCreatedAt,
-});
-
-export const DECLARATION_COLUMNS = [
-  'declarations.id',
-  'declarations.reference',
-  'declarations.userId',
-  'declarations.vehicles',
-  'declarations.occupants',
-  'declarations.source',
-  'declarations.createdAt',
-  'declarations.startAt',
-  'declarations.endAt',
-  'declarations.cancelledAt',
-  'declarations.extensions',
-];
+export const DECLARATION_COLUMNS = DECLARATION_FIELDS.map((name) => `declarations.${name}`);
 
 export const toDeclaration = (row) => ({
-  id: row.id,
-  reference: row.reference,
-  userId: row.userId,
+  ...row,
   vehicles: JSON.parse(row.vehicles),
-  occupants: row.occupants,
-  source: row.source,
-  createdAt: row.createdAt,
-  startAt: row.startAt,
-  endAt: row.endAt,
-  cancelledAt: row.cancelledAt,
   extensions: JSON.parse(row.extensions),
 });

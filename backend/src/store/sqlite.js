@@ -14,6 +14,8 @@ const OUTAGE_CODES = /^SQLITE_(BUSY|LOCKED|FULL|IOERR|CANTOPEN|READONLY)/;
 
 const DIALECT = {
   jsonElements: sql`json_each`,
+  jsonObject: sql`json_object`,
+  jsonList: sql`json_group_array`,
   isOneOf: (column, values) =>
     sql`${sql.ref(column)} in (select value from json_each(${JSON.stringify(values)}))`,
   // A transaction holds the one write lock from its start.

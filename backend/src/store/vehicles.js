@@ -1,31 +1,51 @@
-import { DECLARATION_COLUMNS, toDeclaration, toVehicle, VEHICLE_COLUMNS } from './rows.js';
+import { sql } from 'kysely';
+import { asJsonList, DECLARATION_FIELDS, toDeclaration } from './rows.js';
 
-// Joined by transponder, as the back office looks them up, so that the two cannot disagree.
-const withDeclarations = (query, since) =>
-  query
-    .leftJoin('cover', (join) =>
-      join
-        .onRef('cover.transponderNumber', '=', 'vehicles.transponderNumber')
-        .on('cover.liveUntil', '>', since),
-    )
-    .leftJoin('declarations', 'declarations.id', 'cover.declarationId')
-    .select([...VEHICLE_COLUMNS, ...DECLARATION_COLUMNS])
-    .orderBy('vehicles.id');
+const COLUMNS = [
+  'id',
+  'userId',
+  'transponderNumber',
+  'plate',
+  'plateState',
+  'nickname',
+  'verification',
+  'rejectReason',
+  'accountNumber',
+  'released',
+  'createdAt',
+];
 
-const distinct = (rows, key) =>
-  rows.filter((row, at) => row[key] && rows.findIndex((other) => other[key] === row[key]) === at);
-
-const toVehiclesAndDeclarations = (rows) => ({
-  vehicles: distinct(rows, 'vehicleId').map(toVehicle),
-  declarations: distinct(rows, 'id').map(toDeclaration),
-});
-
-const toVehicles = (rows) => rows.map(toVehicle);
+const toVehicles = (rows) => rows.map((row) => ({ ...row, released: row.released === 1 }));
 const toRow = (vehicle) => ({ ...vehicle, released: Number(vehicle.released) });
 
+const fromLists = ({ vehicles = '[]', declarations = '[]' } = {}) => ({
+  vehicles: toVehicles(JSON.parse(vehicles)),
+  // One that names several of the vehicles is found once for each.
+  declarations: JSON.parse(declarations)
+    .filter((row, at, all) => all.findIndex(({ id }) => id === row.id) === at)
+    .map(toDeclaration),
+});
+
 /** Vehicles, alone or with the declarations on their transponders. */
-export function vehicleQueries({ db, prepared, dialect }) {
-  const vehicles = () => db.selectFrom('vehicles').select(VEHICLE_COLUMNS);
+export function vehicleQueries(tools) {
+  const { db, prepared, dialect } = tools;
+  const vehicles = () => db.selectFrom('vehicles').select(COLUMNS);
+
+  // Two JSON columns, which cost the driver far less than a join's two dozen.
+  function listsOf(userId, since) {
+    const own = db.selectFrom('vehicles').where('vehicles.userId', '=', userId);
+    return [
+      own.select(asJsonList(tools, 'vehicles', COLUMNS, 'vehicles.id')).as('vehicles'),
+      own
+        // By transponder, as the back office looks them up, so that the two cannot disagree.
+        .innerJoin('cover', 'cover.transponderNumber', 'vehicles.transponderNumber')
+        .innerJoin('declarations', 'declarations.id', 'cover.declarationId')
+        .where('cover.liveUntil', '>', since)
+        .select(asJsonList(tools, 'declarations', DECLARATION_FIELDS, 'vehicles.id'))
+        .as('declarations'),
+    ];
+  }
+
   return {
     findVehicles: (userId) =>
       prepared('findVehicles', { userId }, ($) =>
@@ -38,26 +58,19 @@ export function vehicleQueries({ db, prepared, dialect }) {
     /** A user's vehicles, with anyone's declarations on them that are live after `since`. */
     findVehiclesAndDeclarations: (userId, since) =>
       prepared('findVehiclesAndDeclarations', { userId, since }, ($) =>
-        withDeclarations(db.selectFrom('vehicles'), $.since).where(
-          'vehicles.userId',
-          '=',
-          $.userId,
-        ),
-      ).then(toVehiclesAndDeclarations),
+        db.selectNoFrom(listsOf($.userId, $.since)),
+      ).then(([row]) => fromLists(row)),
 
     /** The same for whoever holds a token, with their `session` if there is one. */
     async findHome(tokenHash, since) {
-      const rows = await prepared('findHome', { tokenHash, since }, ($) =>
-        withDeclarations(
-          db.selectFrom('sessions').leftJoin('vehicles', 'vehicles.userId', 'sessions.userId'),
-          $.since,
-        )
-          .select(['sessions.userId as sessionUserId', 'sessions.lastUsedAt'])
-          .where('sessions.tokenHash', '=', $.tokenHash),
+      const [row] = await prepared('findHome', { tokenHash, since }, ($) =>
+        db
+          .selectFrom('sessions')
+          .select(['userId', 'lastUsedAt', ...listsOf(sql.ref('sessions.userId'), $.since)])
+          .where('tokenHash', '=', $.tokenHash),
       );
-      const [first] = rows;
-      const session = first && { userId: first.sessionUserId, lastUsedAt: first.lastUsedAt };
-      return { session, ...toVehiclesAndDeclarations(rows) };
+      const session = row && { userId: row.userId, lastUsedAt: row.lastUsedAt };
+      return { session, ...fromLists(row) };
     },
 
     async insertVehicle(vehicle) {

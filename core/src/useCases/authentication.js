@@ -46,7 +46,8 @@ export function authenticationUseCases(context) {
         tokenHash,
         asOf - JUST_ENDED_SPAN,
       );
-      return { ...callerOf(session, token, tokenHash), home: { vehicles, declarations, asOf } };
+      const { userId } = callerOf(session, token, tokenHash);
+      return { userId, home: { vehicles, declarations, asOf } };
     },
 
     /** Also lets in, as no user, a token that was ended by its own write with this key. */
