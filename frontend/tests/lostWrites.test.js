@@ -1,6 +1,6 @@
 import { SECOND } from '@hov-declare/core/limits';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import {
   button,
   commuter,
@@ -238,4 +238,14 @@ test('a vehicle that times out before Home has ever loaded leaves the form stand
   await pass(11 * SECOND);
   expect(text(/It did not go through/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Plate')).toHaveDisplayValue('JO1');
+});
+
+test('a switch on Account that fails after the user has changed tab is told there', async () => {
+  await openOnDeclaration('09:00');
+  await openTab('Account');
+  loseRequest(/^patch \/account/);
+  fireEvent(screen.getByLabelText('Face sign-in'), 'valueChange', true);
+  await openTab('Home');
+  await pass(11 * SECOND);
+  expect(text(/^Face sign-in was not changed/)).toBeOnTheScreen();
 });

@@ -34,6 +34,7 @@ export default function SignInScreen({ navigation, route }) {
   const link = (label, screen) => ({
     label,
     look: 'bare',
+    style: { flexGrow: 1 },
     onPress: () => navigation.navigate(screen),
   });
   return (

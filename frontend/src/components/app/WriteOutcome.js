@@ -1,6 +1,6 @@
 import { SECOND } from '@hov-declare/core/limits';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useUserData, useWrites } from '../../hooks/useUserData';
@@ -11,10 +11,11 @@ import styles from '../../styles/surfaces.styles';
 import { cardLooks, inverse, tones } from '../../theme/theme';
 import AppText from '../common/AppText';
 import Button from '../common/Button';
+import { HeightAbovePage } from '../common/Page';
 
 const SUCCESS_SHOWN_FOR = 20 * SECOND;
 
-function Banner({ write, top }) {
+function Banner({ write, top, onHeight }) {
   const { writer } = useUserData();
   const hasFailed = write.stage === 'failed';
   const tone = hasFailed ? cardLooks.problem : tones.dark;
@@ -27,7 +28,11 @@ function Banner({ write, top }) {
   }, [write, hasFailed, writer]);
 
   return (
-    <View role="alert" style={[styles.outcome, { paddingTop: top, backgroundColor: tone.ground }]}>
+    <View
+      onLayout={({ nativeEvent }) => onHeight(nativeEvent.layout.height)}
+      role="alert"
+      style={[styles.outcome, { paddingTop: top, backgroundColor: tone.ground }]}
+    >
       <StatusBar style="light" />
       <ScrollView contentContainerStyle={styles.outcomeContent}>
         <AppText kind="strong" color={tone.ink}>
@@ -49,12 +54,13 @@ function Banner({ write, top }) {
 /** Tells what became of a write whose form has closed, above whichever screen is open. */
 export default function WriteOutcome({ children }) {
   const insets = useSafeAreaInsets();
+  const [height, setHeight] = useState(0);
   const write = useWrites().writes.find(({ message }) => message);
   return (
     <View style={styles.screen}>
-      {write && <Banner key={write.key} write={write} top={insets.top} />}
+      {write && <Banner key={write.key} write={write} top={insets.top} onHeight={setHeight} />}
       <SafeAreaInsetsContext value={write ? { ...insets, top: 0 } : insets}>
-        {children}
+        <HeightAbovePage value={write ? height : 0}>{children}</HeightAbovePage>
       </SafeAreaInsetsContext>
     </View>
   );

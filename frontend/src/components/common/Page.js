@@ -1,4 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
+import { createContext, useContext } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useKeyboardOpen } from '../../hooks/useKeyboardOpen';
@@ -12,6 +13,9 @@ import Icon from './Icon';
 import ScrollArea from './ScrollArea';
 import Tappable from './Tappable';
 
+/** The height of whatever is above the page, which the keyboard's padding must allow for. */
+export const HeightAbovePage = createContext(0);
+
 /**
  * A teal band over a white sheet that scrolls and stays clear of the keyboard. A `list` page
  * does its own scrolling. A `footer` stays in sight, unless text or the keyboard needs the room.
@@ -20,10 +24,16 @@ export default function Page({ title, subtitle, emblem, onBack, inTabs, list, fo
   const insets = useSafeAreaInsets();
   const { isLarge } = useTextScale();
   const isCramped = useKeyboardOpen() || isLarge;
+  const heightAbove = useContext(HeightAbovePage);
   const clearance = { paddingBottom: inTabs ? 0 : insets.bottom };
   return (
     // Android draws edge to edge and no longer resizes for the keyboard, so both platforms pad.
-    <KeyboardAvoidingView role="main" behavior="padding" style={styles.page}>
+    <KeyboardAvoidingView
+      role="main"
+      behavior="padding"
+      keyboardVerticalOffset={heightAbove}
+      style={styles.page}
+    >
       {!inTabs && <StatusBar style="light" />}
       <Discs color={colors.discOnTeal} />
       <View style={[styles.band, emblem && styles.tallBand, { marginTop: insets.top }]}>

@@ -20,10 +20,10 @@ export default function Row({
   role,
   testID,
 }) {
-  const { isLarge } = useTextScale();
+  const { isLarge, isNarrow } = useTextScale();
   const content = (
     <MaxTextScale value={2.5}>
-      {!isLarge && <IconCircle icon={icon} tone={tone} />}
+      {!isLarge && !(isNarrow && trailing) && <IconCircle icon={icon} tone={tone} />}
       <View style={styles.words}>
         <AppText kind="strong">{title}</AppText>
         {Boolean(caption) && (

@@ -1,3 +1,4 @@
 export default function scrollIntoView(view) {
+  view.style.scrollMargin = '16px';
   view.scrollIntoView({ block: 'nearest' });
 }

@@ -12,7 +12,7 @@ import VehicleRow from './VehicleRow';
 const SETTLING_MS = 600;
 
 /** The large card, then the rows. For a moment after any has moved, they ignore taps. */
-export default function CardList({ cards, actions, roomBelow, onOpen, onAction, onChoose }) {
+export default function CardList({ cards, actions, roomBelow, onAction, onChoose }) {
   const [large, ...rows] = cards;
   const { top, bottom } = useSafeAreaInsets();
   const height = useWindowDimensions().height - top - bottom - roomBelow;
@@ -28,7 +28,7 @@ export default function CardList({ cards, actions, roomBelow, onOpen, onAction, 
           key={large.vehicle.id}
           card={large}
           ringSize={ringSizeFor(large, rows, height)}
-          {...{ actions, onOpen, onAction }}
+          {...{ actions, onAction }}
         />
         {rows.map((card) => (
           <VehicleRow key={card.vehicle.id} card={card} onPress={() => onChoose(card.vehicle.id)} />

@@ -83,11 +83,12 @@ function Body({ card, look, ringSize }) {
 }
 
 /** The most pressing card. To a screen reader it is one sentence, and then its buttons. */
-export default function LargeCard({ card, actions, ringSize, onOpen, onAction }) {
+export default function LargeCard({ card, actions, ringSize, onAction }) {
   const look = cardLooks[card.look];
   const { isLarge } = useTextScale();
   // "Updating" lasts a moment, so it sits on the card's edge, where it moves no button.
   const isMarkOnEdge = card.freshness === 'updating' && !isLarge;
+  const opens = card.state === 'unverified' ? 'openVehicle' : card.declaration?.id && 'openDetail';
   const face = (
     <>
       {!isMarkOnEdge && <CardMark mark={card.mark} />}
@@ -97,8 +98,13 @@ export default function LargeCard({ card, actions, ringSize, onOpen, onAction })
   );
   return (
     <View testID={`card-${card.vehicle.plate}`} style={[styles.card, paint(look)]}>
-      {onOpen ? (
-        <Tappable role="link" label={card.spoken} onPress={onOpen} style={styles.face}>
+      {opens ? (
+        <Tappable
+          role="link"
+          label={card.spoken}
+          onPress={() => onAction(opens)}
+          style={styles.face}
+        >
           {face}
         </Tappable>
       ) : (
