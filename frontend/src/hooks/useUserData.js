@@ -1,5 +1,6 @@
 // The signed-in user's stores, one hook for each.
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import { useAuth } from '../context/AuthContext';
 import { hasLostWrite } from '../stores/userStores';
 
@@ -15,7 +16,10 @@ export const useWrites = () => useStore(useUserData().stores.writes);
 /** Nothing can be changed while offline, or until the last change is known to be stored or not. */
 export function useConnection() {
   const { stores } = useUserData();
-  const { offline, isUpdating } = useStore(stores.connection);
+  const { offline, isUpdating } = useStore(
+    stores.connection,
+    useShallow((state) => state),
+  );
   const isSettling = useStore(stores.writes, hasLostWrite);
   return { offline, isUpdating, isSettling, canWrite: !offline && !isSettling };
 }

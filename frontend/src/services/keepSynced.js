@@ -82,6 +82,8 @@ export function keepSynced({ stores, sync }) {
     onNetworkChange(refreshSoon),
     () => clearTimeout(timer),
   ];
-  refreshSoon();
+  askedAt = serverNow();
+  if (isInForeground() && !sync.isReading()) sync.refresh();
+  else planNext();
   return () => stops.forEach((stop) => stop());
 }

@@ -28,15 +28,22 @@ const mayChangeUsualTrips = (before, after) =>
   after.vehicles.some(({ id }, at) => id !== before.vehicles[at]?.id) ||
   after.declarations.some(({ endAt }) => endAt > before.asOf && endAt <= after.asOf);
 
+// Most reads find what the cache had, and need not render or save anything.
+function setIfNew(store, read, toState = () => read) {
+  const held = store.getState();
+  const isNew = (name) => JSON.stringify(read[name]) !== JSON.stringify(held[name]);
+  if (Object.keys(read).some(isNew)) store.setState(toState());
+}
+
 /** Reads what the server holds into a user's stores. `keepSynced` decides when. */
 export function createSync(stores) {
   const [readStarted, readFinished] = [createSignal(), createSignal()];
-  const profile = createOccasionalRead(api.account, (user) => stores.profile.setState({ user }));
+  const profile = createOccasionalRead(api.account, (user) => setIfNew(stores.profile, { user }));
   const program = createOccasionalRead(api.program, (read) =>
-    stores.program.setState(programState(read)),
+    setIfNew(stores.program, { program: read }, () => programState(read)),
   );
   const usualTrips = createOccasionalRead(api.usualTrips, (read) =>
-    stores.usualTrips.setState(usualFromWire(read)),
+    setIfNew(stores.usualTrips, usualFromWire(read)),
   );
   // Reads of Home are numbered as they leave. One that has been overtaken changes nothing.
   let [latest, appliedUpTo, finishedUpTo] = [0, 0, 0];
@@ -49,11 +56,10 @@ export function createSync(stores) {
 
   // Home waits for the program only if there is none to tell the time with.
   async function fetchHome() {
-    const reading = api.home().catch(nullIfExpected);
-    const programRead = program.catchUp();
-    profile.catchUp();
-    if (!stores.program.getState().program) await programRead;
-    const wire = await reading;
+    const [wire] = await Promise.all([
+      api.home().catch(nullIfExpected),
+      !stores.program.getState().program && program.catchUp(),
+    ]);
     return wire && stores.program.getState().program && homeFromWire(wire);
   }
 
@@ -65,7 +71,7 @@ export function createSync(stores) {
       appliedUpTo = number;
       showHome(home);
       stores.connection.setState({ isUpdating: false });
-      usualTrips.catchUp();
+      for (const occasional of [usualTrips, profile, program]) occasional.catchUp();
     }
     if (number > finishedUpTo) {
       finishedUpTo = number;

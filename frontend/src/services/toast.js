@@ -1,8 +1,8 @@
-import Toast from 'react-native-toast-message';
+import { lastToast } from '../stores/lastToast';
 import { announce } from './announce';
 
 /** A short confirmation, shown and spoken. */
 export function toast(text) {
-  Toast.show({ text1: text });
+  lastToast.setState({ text }, true);
   announce(text);
 }

@@ -7,6 +7,7 @@ import Toast from 'react-native-toast-message';
 import App from '../../App';
 import { standIn } from '../../src/services/api';
 import '../../src/services/foreground';
+import { lastToast } from '../../src/stores/lastToast';
 
 const [[, onAppState]] = AppState.addEventListener.mock.calls;
 export const PASSWORD = 'three or more';
@@ -59,6 +60,7 @@ beforeEach(async () => {
   launches = 0;
   jest.useFakeTimers();
   jest.clearAllMocks();
+  lastToast.setState(null, true);
   server.answer = answer;
   Object.assign(switches, { offline: false, slow: false, reject: false });
   keychain.clear();

@@ -1,6 +1,9 @@
+import { useEffect } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
+import { useStore } from 'zustand';
+import { lastToast } from '../../stores/lastToast';
 import styles from '../../styles/surfaces.styles';
 import { tones } from '../../theme/theme';
 import Notice from '../common/Notice';
@@ -18,6 +21,12 @@ const LOOKS = {
 
 export default function Toasts() {
   const { top } = useSafeAreaInsets();
+  const last = useStore(lastToast);
+  useEffect(() => {
+    if (last) Toast.show({ text1: last.text });
+  }, [last]);
+  // The library animates for half a second when it mounts, which launch is spared.
+  if (!last) return null;
   return (
     // A toast never takes a tap that was meant for what is under it.
     <View style={styles.overlay}>
