@@ -3,6 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { authenticateAsync, isEnrolledAsync } from 'expo-local-authentication';
 import { getItemAsync } from 'expo-secure-store';
+import { Switch } from 'react-native';
 import { apiAddress } from '../src/services/apiAddress';
 import {
   button,
@@ -20,6 +21,9 @@ import {
 
 const isOnHome = () => screen.queryByTestId('countdown') !== null;
 const faceSwitch = () => screen.getByLabelText('Face sign-in');
+const isFaceOn = () =>
+  screen.UNSAFE_getAllByType(Switch).find(({ props }) => props['aria-label'] === 'Face sign-in')
+    .props.value;
 const tokenWasRead = () => getItemAsync.mock.calls.some(([key]) => key.endsWith('token'));
 
 async function switchFace(isOn) {
@@ -152,11 +156,11 @@ test('face sign-in turns on only after a check that passes, and can be turned of
   await openOnDeclaration('09:00');
   authenticateAsync.mockResolvedValueOnce({ success: false, error: 'not_available' });
   await switchFace(true);
-  expect(faceSwitch().props.value).toBe(false);
+  expect(isFaceOn()).toBe(false);
   for (const isOn of [true, false]) {
     fireEvent(faceSwitch(), 'valueChange', isOn);
     await pass();
-    expect(faceSwitch().props.value).toBe(isOn);
+    expect(isFaceOn()).toBe(isOn);
   }
   authenticateAsync.mockClear();
   await launch();
