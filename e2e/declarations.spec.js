@@ -177,3 +177,19 @@ test('the demo control skips ahead, and the change of state is announced', async
     page.locator('[aria-live]').filter({ hasText: /HOV\d+\. HOV ON\. 2 hours/ }),
   ).toHaveCount(1);
 });
+
+test('a toast shows what was stored, with the seconds of its start', async ({
+  phone,
+  page,
+  server,
+}) => {
+  const sam = await server.commuter();
+  await server.setClock(at('12:00:53'));
+  await phone.open(sam);
+  await phone.tap('Declare now');
+  await expect(page.getByTestId('summary')).toContainText('From about 12:15 PM');
+  await phone.attest();
+  await phone.tap('Confirm');
+  const words = `Declared ${sam.van.plate}. HOV starts 12:15:53 PM and ends 2:15 PM.`;
+  await expect(page.locator('[aria-hidden]').getByText(words)).toBeInViewport({ ratio: 1 });
+});

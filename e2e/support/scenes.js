@@ -39,6 +39,18 @@ async function relaunchUnanswered(phone) {
   await phone.launch();
   await phone.card(VAN).waitFor();
 }
+const pastTheStart = (time) =>
+  home('08:14', {
+    async after(phone) {
+      await phone.page.route('**/home', () => {});
+      await phone.page.clock.setFixedTime(at(time));
+      await phone.page.clock.runFor(1000);
+      await phone
+        .text(/STARTING|Not confirmed since/)
+        .first()
+        .waitFor();
+    },
+  });
 const tapping = (...names) => ({
   async after(phone) {
     for (const name of names) await phone.tap(name);
@@ -74,13 +86,8 @@ export const COUNTDOWN_SCENES = {
   cancelled: home('09:00', { before: (sam, declared) => sam.cancel(declared) }),
   offline: home('09:02:51', { after: goOffline }),
   updating: home('09:00', { after: relaunchUnanswered }),
-  unconfirmed: async (phone, server, setTime) => {
-    await home('08:14')(phone, server, setTime);
-    await relaunchUnanswered(phone);
-    await phone.page.clock.setSystemTime(at('08:15:30'));
-    await phone.page.clock.runFor(1000);
-    await phone.text('Not confirmed since').first().waitFor();
-  },
+  starting: pastTheStart('08:15'),
+  unconfirmed: pastTheStart('08:15:30'),
   shared: home('09:00', { shared: true }),
   'shared-rejected': home('09:00', {
     shared: true,
@@ -144,6 +151,23 @@ export const SCENES = {
   declare: home('09:00', tapping('Declare now')),
   schedule: home('09:00', tapping('Schedule')),
   'change-time': home('13:05', { before: bookEvening, ...tapping('Change time') }),
+  declared: home('11:00', {
+    async after(phone) {
+      await phone.tap('Declare now');
+      await phone.attest();
+      await phone.tap('Confirm');
+      await phone.button('Remind me').waitFor();
+    },
+  }),
+  outcome: home('09:30', {
+    async after(phone) {
+      let request;
+      await phone.page.route('**/declarations/*-*', (route) => (request = route));
+      for (const name of ['Extend', 'Confirm', 'Close']) await phone.tap(name);
+      await request.abort();
+      await phone.button('Dismiss').waitFor();
+    },
+  }),
   'cancel-shared': home('09:00', { shared: true, ...tapping('Cancel') }),
   'detail-rejected': home('09:00', {
     before: (sam) => sam.load({ goodStanding: false }),
@@ -152,6 +176,15 @@ export const SCENES = {
   detail: home('09:30', inTab('Home', openLink(/HOV ON/))),
   vehicles: home('09:30', inTab('Vehicles')),
   vehicle: home('09:30', inTab('Vehicles', openLink(/PWX8832/))),
+  'spoil-vehicle': home(
+    '09:30',
+    inTab('Vehicles', async (phone) => {
+      await openLink(/RTE5590/)(phone);
+      await phone.fill({ Plate: 'RTE&559' });
+      await phone.tap('Save');
+      await phone.sheet.waitFor();
+    }),
+  ),
   history: home(
     '11:00',
     inTab('History', (phone) => phone.text('Ended').first().waitFor()),

@@ -6,7 +6,7 @@ const BAND = 106;
 const LINE = 21;
 const ROW = 78;
 const WARNING = 34;
-const [SMALLEST, LARGEST] = [156, 212];
+const [SMALLEST, LARGEST] = [148, 212];
 
 /** The size of the large card's ring on a screen of `height`, or null if none fits. */
 export function ringSizeFor({ facts, band, notes, text, freshness }, rows, height) {
