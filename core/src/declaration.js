@@ -2,7 +2,7 @@ import {
   BOOKING_HORIZON,
   LEAD_TIME,
   MAX_EXTENSION_MINUTES,
-  MAX_TRIP_MINUTES,
+  MAX_DURATION_MINUTES,
   MINUTE,
 } from './limits.js';
 import { Refusal } from './refusal.js';
@@ -117,7 +117,7 @@ export const extendDeadline = ({ endAt }) => endAt - LEAD_TIME;
 
 /** The most minutes that one extension can still add. */
 export const extensionRoom = ({ startAt, endAt }) =>
-  Math.min(MAX_EXTENSION_MINUTES, MAX_TRIP_MINUTES - (endAt - startAt) / MINUTE);
+  Math.min(MAX_EXTENSION_MINUTES, MAX_DURATION_MINUTES - (endAt - startAt) / MINUTE);
 
 /** Why a declaration cannot be extended at `now`, as a refusal code, or null. */
 export function extendObstacle(declaration, now) {

@@ -4,9 +4,9 @@ import { isEmail, plainEmail } from './email.js';
 import {
   MAX_EXTENSION_MINUTES,
   MAX_OCCUPANTS,
-  MAX_TRIP_MINUTES,
+  MAX_DURATION_MINUTES,
   MIN_OCCUPANTS,
-  MIN_TRIP_MINUTES,
+  MIN_DURATION_MINUTES,
   STEP_MINUTES,
 } from './limits.js';
 
@@ -135,8 +135,8 @@ const steppedMinutes = (min, max, error) =>
     .check(z.minimum(min, error), z.maximum(max, error), z.multipleOf(STEP_MINUTES, error));
 
 export const durationMinutes = steppedMinutes(
-  MIN_TRIP_MINUTES,
-  MAX_TRIP_MINUTES,
+  MIN_DURATION_MINUTES,
+  MAX_DURATION_MINUTES,
   'Duration must be 30 minutes to 12 hours, in 15-minute steps',
 );
 

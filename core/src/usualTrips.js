@@ -1,5 +1,5 @@
 import { liveUntil, namesTransponder } from './declaration.js';
-import { DAY, MAX_TRIP_MINUTES, MIN_TRIP_MINUTES, MINUTE, STEP_MINUTES } from './limits.js';
+import { DAY, MAX_DURATION_MINUTES, MIN_DURATION_MINUTES, MINUTE, STEP_MINUTES } from './limits.js';
 
 /** How far back usual trips are learnt from. */
 export const USUAL_TRIPS_SPAN = 42 * DAY;
@@ -20,7 +20,7 @@ function habitOf({ startAt, endAt, occupants }, corridor) {
   return {
     days: WEEKEND.includes(new Date(wall).getUTCDay()) ? 'weekends' : 'weekdays',
     minuteOfDay: (wall % DAY) / MINUTE,
-    durationMinutes: Math.min(Math.max(minutes, MIN_TRIP_MINUTES), MAX_TRIP_MINUTES),
+    durationMinutes: Math.min(Math.max(minutes, MIN_DURATION_MINUTES), MAX_DURATION_MINUTES),
     occupants,
   };
 }

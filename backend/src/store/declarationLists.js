@@ -1,4 +1,4 @@
-import { MAX_TRIP_MINUTES, MINUTE } from '@hov-declare/core/limits';
+import { MAX_DURATION_MINUTES, MINUTE } from '@hov-declare/core/limits';
 import { sql } from 'kysely';
 import { DECLARATION_COLUMNS, toDeclaration } from './rows.js';
 
@@ -41,7 +41,7 @@ export function declarationListQueries({ db }) {
 
   function inWindow(query, [start], { from, to, includeCancelled, cursor }) {
     // Nothing lasts over 12 hours, which bounds how early a start can matter.
-    const earliest = Math.max(from - MAX_TRIP_MINUTES * MINUTE, cursor?.startAt ?? 0);
+    const earliest = Math.max(from - MAX_DURATION_MINUTES * MINUTE, cursor?.startAt ?? 0);
     return query
       .where(start, '>=', earliest)
       .where(start, '<', to)

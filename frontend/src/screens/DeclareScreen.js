@@ -1,4 +1,4 @@
-import { MAX_TRIP_MINUTES, MIN_TRIP_MINUTES } from '@hov-declare/core/limits';
+import { MAX_DURATION_MINUTES, MIN_DURATION_MINUTES } from '@hov-declare/core/limits';
 import { useEffect, useState } from 'react';
 import Button from '../components/common/Button';
 import Choice from '../components/common/Choice';
@@ -85,8 +85,8 @@ export default function DeclareScreen({ navigation, route }) {
         label={words.duration}
         quick={QUICK_MINUTES}
         value={form.durationMinutes}
-        min={MIN_TRIP_MINUTES}
-        max={MAX_TRIP_MINUTES}
+        min={MIN_DURATION_MINUTES}
+        max={MAX_DURATION_MINUTES}
         onChange={(durationMinutes) => change({ durationMinutes })}
       />
       <OccupantsField
