@@ -98,3 +98,10 @@ test('Share copies the detail where the browser cannot share', async ({
     .poll(() => page.evaluate(() => navigator.clipboard.readText()))
     .toContain(`Reference ${declaration.reference}`);
 });
+
+test('the page has the full content security policy', async ({ page, server }) => {
+  const reply = await page.goto(server.address);
+  expect(reply.headers()['content-security-policy']).toMatch(
+    /object-src 'none'.*script-src 'self'/,
+  );
+});

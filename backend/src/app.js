@@ -70,6 +70,6 @@ export async function buildApp(config, service) {
   }
   await addOpenApi(app);
   await app.register(apiRoutes, { service, config });
-  await webAppRoutes(app);
+  await app.register(webAppRoutes);
   return app;
 }

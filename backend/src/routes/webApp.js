@@ -1,11 +1,13 @@
 import { fileURLToPath } from 'node:url';
 import staticFiles from '@fastify/static';
+import { addPagePolicy } from './securityHeaders.js';
 
 const WEB_BUILD = fileURLToPath(new URL('../../../frontend/dist', import.meta.url));
 
 /** Serves the web build at `/`. */
-export const webAppRoutes = (app) =>
-  app.register(staticFiles, {
+export async function webAppRoutes(app) {
+  addPagePolicy(app);
+  await app.register(staticFiles, {
     root: WEB_BUILD,
     wildcard: false,
     preCompressed: true,
@@ -18,3 +20,4 @@ export const webAppRoutes = (app) =>
       );
     },
   });
+}
