@@ -249,3 +249,18 @@ test('a screen reader is told when the state changes, and not as it merely count
   ]);
   expect(screen.getByRole('link', { name: /1 hour 58 minutes remaining/ })).toBeOnTheScreen();
 });
+
+test("a row's digits change with the large card's, and never overstate the time left", async () => {
+  const sam = await commuter({ cars: 2 });
+  await sam.declare();
+  await setClocks(at('08:00:00.400'));
+  await sam.declare({ vehicleIds: [sam.vehicles[1].id] });
+  await setClocks(at('09:00'));
+  await launch();
+  await signIn(sam);
+  const allDigits = () => screen.getAllByTestId('countdown').map(({ props }) => props.children);
+  await pass(900);
+  expect(allDigits()).toEqual(['1:15:00', '1:15:00']);
+  await pass(100);
+  expect(allDigits()).toEqual(['1:14:59', '1:14:59']);
+});

@@ -17,6 +17,7 @@ export default function CardList({ cards, actions, roomBelow, onAction, onChoose
   const { top, bottom } = useSafeAreaInsets();
   const height = useWindowDimensions().height - top - bottom - roomBelow;
 
+  const beat = cards.find(({ countdown }) => countdown)?.countdown.to;
   const arrangement = `${cards.map(({ vehicle }) => vehicle.id)} ${actions.map(({ name }) => name)}`;
   const [seen, setSeen] = useState({ arrangement, moves: 0 });
   if (seen.arrangement !== arrangement) setSeen({ arrangement, moves: seen.moves + 1 });
@@ -31,7 +32,7 @@ export default function CardList({ cards, actions, roomBelow, onAction, onChoose
           {...{ actions, onAction }}
         />
         {rows.map((card) => (
-          <VehicleRow key={card.vehicle.id} card={card} onPress={() => onChoose(card.vehicle.id)} />
+          <VehicleRow key={card.vehicle.id} card={card} beat={beat} onChoose={onChoose} />
         ))}
         {seen.moves > 0 && (
           <BriefCover key={seen.moves} duration={SETTLING_MS} style={surfaces.fill} />

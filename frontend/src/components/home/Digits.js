@@ -7,10 +7,20 @@ import { countdownDigits, nextStep } from '../../utils/format';
 // Widths of bold tabular characters, in ems, with a little to spare for wide system fonts.
 const emsOf = (digits) => [...digits].reduce((sum, mark) => sum + (mark === ':' ? 0.34 : 0.62), 0);
 
-/** A countdown's digits: the only thing on Home that renders every second. They fit `room`. */
-export default function Digits({ countdown, maxSize, room = Infinity, color }) {
-  const now = useServerNow((instant) => nextStep(instant, countdown.to, SECOND));
-  const digits = countdownDigits(countdown.to - now, countdown.withHours);
+/**
+ * A countdown's digits, which fit `room`: the only thing on Home that renders every second. They
+ * change in step with `beat`, so that several cost one frame, and are early rather than late.
+ */
+export default function Digits({
+  countdown,
+  beat = countdown.to,
+  maxSize,
+  room = Infinity,
+  color,
+}) {
+  const now = useServerNow((instant) => nextStep(instant, beat, SECOND));
+  const shownUntil = nextStep(now, beat, SECOND) - 1;
+  const digits = countdownDigits(countdown.to - shownUntil, countdown.withHours);
   const fontSize = Math.floor(Math.min(maxSize, room / emsOf(digits)));
   // A fixed box spares the rest of the screen a new layout every second.
   const width = Math.ceil(fontSize * emsOf(digits));

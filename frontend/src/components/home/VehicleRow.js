@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { useTextScale } from '../../hooks/useTextScale';
 import styles from '../../styles/Card.styles';
@@ -39,7 +40,7 @@ function QuietRow({ card }) {
   );
 }
 
-function ColouredRow({ card, look }) {
+function ColouredRow({ card, look, beat }) {
   const { vehicle, countdown } = card;
   const { scale, isLarge } = useTextScale();
   const tone = BAND_LOOKS[card.band?.kind]?.tone ?? tones.plain;
@@ -54,7 +55,7 @@ function ColouredRow({ card, look }) {
         </View>
         {countdown && (
           <View style={styles.centred}>
-            <Digits countdown={countdown} maxSize={22 * Math.min(scale, 2)} color={look.ink} />
+            <Digits {...{ countdown, beat }} maxSize={22 * Math.min(scale, 2)} color={look.ink} />
             {!countdown.withHours && (
               <AppText kind="note" color={look.ink}>
                 {countdown.caption}
@@ -75,22 +76,29 @@ function ColouredRow({ card, look }) {
 }
 
 /** A card that is not the large one. A tap makes it so. */
-export default function VehicleRow({ card, onPress }) {
+function VehicleRow({ card, beat, onChoose }) {
   const look = cardLooks[card.look];
   const isColoured = card.isLive && card.look !== 'off';
   return (
     <Tappable
       testID={`card-${card.vehicle.plate}`}
       label={card.spoken}
-      onPress={onPress}
+      onPress={() => onChoose(card.vehicle.id)}
       style={[
         surfaces.card,
         styles.row,
         isColoured && { backgroundColor: look.ground, borderColor: look.ground },
       ]}
     >
-      {isColoured ? <ColouredRow {...{ card, look }} /> : <QuietRow card={card} />}
+      {isColoured ? <ColouredRow {...{ card, look, beat }} /> : <QuietRow card={card} />}
       <CardMark mark={card.mark} style={styles.rowMark} />
     </Tappable>
   );
 }
+
+// Home describes every card afresh whenever any one changes, and most come out the same.
+export default memo(
+  VehicleRow,
+  (before, after) =>
+    before.onChoose === after.onChoose && JSON.stringify(before) === JSON.stringify(after),
+);
