@@ -1,4 +1,4 @@
-import { useCallback, useRef } from 'react';
+import { useRef } from 'react';
 import { RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Discs from '../components/common/Discs';
@@ -53,13 +53,10 @@ export default function HomeScreen() {
   const hasDeclared = Boolean(useDraft().lastDuration) && isAnyLive;
   const offersReminders = useReminderStore(({ setting }) => setting === 'notAsked') && hasDeclared;
 
-  const enlarge = useCallback(
-    (vehicleId) => {
-      chooseCard(vehicleId);
-      scroller.current.scrollTo({ y: 0, animated: false });
-    },
-    [chooseCard],
-  );
+  function enlarge(vehicleId) {
+    chooseCard(vehicleId);
+    scroller.current.scrollTo({ y: 0, animated: false });
+  }
 
   const greeting = <Greeting onDemo={actions.demo} />;
   const footer = large && (isAnyLive || !canDeclare(large)) && (

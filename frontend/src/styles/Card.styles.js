@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { radii } from '../theme/theme';
 
 export const CARD_PADDING = 18;
@@ -28,7 +28,12 @@ export default StyleSheet.create({
   centred: { alignItems: 'center' },
   insideRing: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
   besideRing: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 14 },
-  digits: { fontWeight: '800', fontVariant: ['tabular-nums'], textAlign: 'center' },
+  digits: {
+    fontWeight: '800',
+    fontVariant: ['tabular-nums'],
+    textAlign: 'center',
+    ...Platform.select({ web: { contain: 'strict' } }),
+  },
 
   // ── Facts, bands and marks ──
   facts: {

@@ -1,7 +1,7 @@
 import { liveUntil, statusAt } from '@hov-declare/core/declaration';
 import { isVerified } from '@hov-declare/core/vehicle';
 import strings from '../i18n/strings';
-import { spokenDuration } from './format';
+import { minutesUntil, spokenDuration } from './format';
 import { freshnessAt } from './freshness';
 import { idleCard } from './idleCard';
 import { liveCard } from './liveCard';
@@ -17,7 +17,9 @@ function sentenceFor({ plate, nickname }, card, now) {
     mark,
     lead,
     headline,
-    countdown && now < countdown.to && `${spokenDuration(countdown.to - now)} ${countdown.spoken}`,
+    countdown &&
+      now < countdown.to &&
+      `${spokenDuration(minutesUntil(countdown.to, now))} ${countdown.spoken}`,
     zone ? `${time} ${zone}` : time,
     text,
     ...facts.filter(({ isSpoken }) => isSpoken).map(({ label, value }) => `${label} ${value}`),

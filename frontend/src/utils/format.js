@@ -18,11 +18,16 @@ export const nextStep = (now, anchor, step) =>
 export const durationLabel = (minutes) =>
   strings.common.duration(Math.floor(minutes / 60), minutes % 60);
 
-/** "1 hour 30 minutes", rounded up to the minute. */
-export function spokenDuration(span) {
-  const minutes = Math.ceil(span / MINUTE);
-  return strings.common.spokenDuration(Math.floor(minutes / 60), minutes % 60);
-}
+/**
+ * The minutes until `instant`, as they stand at the end of this minute of the clock. So every card
+ * changes at once, and none overstates the time left.
+ */
+export const minutesUntil = (instant, now) =>
+  Math.max(1, Math.ceil((instant - nextStep(now, 0, MINUTE) + 1) / MINUTE));
+
+/** "1 hour 30 minutes" */
+export const spokenDuration = (minutes) =>
+  strings.common.spokenDuration(Math.floor(minutes / 60), minutes % 60);
 
 export const platesOf = ({ vehicles }) => vehicles.map(({ plate }) => plate).join(', ');
 

@@ -1,8 +1,9 @@
 import { extendDeadline, liveUntil, namesTransponder } from '@hov-declare/core/declaration';
-import { MINUTE } from '@hov-declare/core/limits';
+import { JUST_ENDED_SPAN, LEAD_TIME, MINUTE } from '@hov-declare/core/limits';
 import { describeCard } from './cardState';
 import { nextStep } from './format';
 import { staleFrom, START_WAIT } from './freshness';
+import { DEADLINE_WARNING } from './liveCard';
 
 /** The declaration that speaks for a vehicle: its live one, or else the last to end. */
 export function declarationFor(vehicle, { declarations, otherCover }, now) {
@@ -37,16 +38,17 @@ export function describeHome(context, lastUsed = []) {
     .map(({ card }) => card);
 }
 
-/**
- * The next instant at which anything but a countdown can change. Most thresholds are a whole
- * number of minutes from a start, an end or midnight.
- */
+/** The next instant at which anything but a countdown can change. */
 export function nextHomeChange({ declarations, otherCover, asOf }, now) {
   const instants = [...declarations, ...otherCover].flatMap((declaration) => [
-    nextStep(now, now < declaration.startAt ? declaration.startAt : declaration.endAt, MINUTE),
+    declaration.startAt - LEAD_TIME,
+    declaration.startAt,
     declaration.startAt + START_WAIT,
+    extendDeadline(declaration) - DEADLINE_WARNING,
     // Extending is still open at its deadline.
     extendDeadline(declaration) + 1,
+    declaration.endAt,
+    declaration.endAt + JUST_ENDED_SPAN,
   ]);
   const upcoming = [staleFrom(asOf), ...instants].filter((instant) => instant > now);
   return Math.min(nextStep(now, 0, MINUTE), ...upcoming);

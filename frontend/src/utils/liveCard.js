@@ -8,15 +8,20 @@ import {
 import { DAY, LEAD_TIME, MINUTE } from '@hov-declare/core/limits';
 import { isVerified, unverifiedReason } from '@hov-declare/core/vehicle';
 import strings from '../i18n/strings';
-import { capitalised, clockTimes, durationLabel, platesOf, startAndEnd } from './format';
+import {
+  capitalised,
+  clockTimes,
+  durationLabel,
+  minutesUntil,
+  platesOf,
+  startAndEnd,
+} from './format';
 
 const words = strings.card;
 const QUICK_MINUTES = [15, 30, 60];
 
 /** How long before extending closes that the card warns of it. */
 export const DEADLINE_WARNING = 10 * MINUTE;
-
-const minutesUntil = (instant, now) => Math.max(1, Math.ceil((instant - now) / MINUTE));
 
 function waitLabel(startAt, now) {
   const minutes = minutesUntil(startAt, now);

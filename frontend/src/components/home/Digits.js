@@ -24,12 +24,13 @@ export default function Digits({
   const fontSize = Math.floor(Math.min(maxSize, room / emsOf(digits)));
   // A fixed box spares the rest of the screen a new layout every second.
   const width = Math.ceil(fontSize * emsOf(digits));
+  const height = Math.ceil(fontSize * 1.2);
   return (
     <Text
       testID="countdown"
       allowFontScaling={false}
       numberOfLines={1}
-      style={[styles.digits, { fontSize, color, width, lineHeight: Math.ceil(fontSize * 1.2) }]}
+      style={[styles.digits, { fontSize, color, width, height, lineHeight: height }]}
     >
       {digits}
     </Text>

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { View } from 'react-native';
 import { useTextScale } from '../../hooks/useTextScale';
 import styles from '../../styles/Card.styles';
@@ -76,7 +75,7 @@ function ColouredRow({ card, look, beat }) {
 }
 
 /** A card that is not the large one. A tap makes it so. */
-function VehicleRow({ card, beat, onChoose }) {
+export default function VehicleRow({ card, beat, onChoose }) {
   const look = cardLooks[card.look];
   const isColoured = card.isLive && card.look !== 'off';
   return (
@@ -95,10 +94,3 @@ function VehicleRow({ card, beat, onChoose }) {
     </Tappable>
   );
 }
-
-// Home describes every card afresh whenever any one changes, and most come out the same.
-export default memo(
-  VehicleRow,
-  (before, after) =>
-    before.onChoose === after.onChoose && JSON.stringify(before) === JSON.stringify(after),
-);
