@@ -10,17 +10,7 @@ import WriteOutcome from '../components/app/WriteOutcome';
 import { NotLoaded } from '../components/common/Placeholder';
 import { useAuth } from '../context/AuthContext';
 import strings from '../i18n/strings';
-import DeclarationScreen from '../screens/DeclarationScreen';
-import DeclareScreen from '../screens/DeclareScreen';
-import NameAndPhoneScreen from '../screens/NameAndPhoneScreen';
-import PasswordScreen from '../screens/PasswordScreen';
-import RegisterScreen from '../screens/RegisterScreen';
-import ResetPasswordScreen from '../screens/ResetPasswordScreen';
-import SignInScreen from '../screens/SignInScreen';
-import TollSignInScreen from '../screens/TollSignInScreen';
-import VehicleFormScreen from '../screens/VehicleFormScreen';
 import { colors } from '../theme/theme';
-import MainTabs from './MainTabs';
 
 const Stack = createNativeStackNavigator();
 const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.white } };
@@ -34,20 +24,20 @@ const BROWSER_HISTORY = {
   getStateFromPath: () => undefined,
 };
 
-// Screens are named by function, so each one's code runs when it is first opened.
+// Each screen's code runs when it is first opened. An import would run it at launch.
 const SIGNED_OUT_SCREENS = {
-  SignIn: () => SignInScreen,
-  TollSignIn: () => TollSignInScreen,
-  ResetPassword: () => ResetPasswordScreen,
-  Register: () => RegisterScreen,
+  SignIn: () => require('../screens/SignInScreen').default,
+  TollSignIn: () => require('../screens/TollSignInScreen').default,
+  ResetPassword: () => require('../screens/ResetPasswordScreen').default,
+  Register: () => require('../screens/RegisterScreen').default,
 };
 const SIGNED_IN_SCREENS = {
-  Tabs: () => MainTabs,
-  Declare: () => DeclareScreen,
-  Declaration: () => DeclarationScreen,
-  VehicleForm: () => VehicleFormScreen,
-  NameAndPhone: () => NameAndPhoneScreen,
-  Password: () => PasswordScreen,
+  Tabs: () => require('./MainTabs').default,
+  Declare: () => require('../screens/DeclareScreen').default,
+  Declaration: () => require('../screens/DeclarationScreen').default,
+  VehicleForm: () => require('../screens/VehicleFormScreen').default,
+  NameAndPhone: () => require('../screens/NameAndPhoneScreen').default,
+  Password: () => require('../screens/PasswordScreen').default,
 };
 
 function Navigator({ screens, opensWith }) {

@@ -7,20 +7,16 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Icon from '../components/common/Icon';
 import { useProfile } from '../hooks/useUserData';
 import strings from '../i18n/strings';
-import AccountScreen from '../screens/AccountScreen';
-import HistoryScreen from '../screens/HistoryScreen';
-import HomeScreen from '../screens/HomeScreen';
-import VehiclesScreen from '../screens/VehiclesScreen';
 import { setFaceGate } from '../services/signIn';
 import styles, { TAB_BAR_HEIGHT } from '../styles/MainTabs.styles';
 import { colors } from '../theme/theme';
 
 const Tabs = createBottomTabNavigator();
 const TABS = [
-  ['Home', strings.home.title, 'home', () => HomeScreen],
-  ['Vehicles', strings.vehicles.title, 'car', () => VehiclesScreen],
-  ['History', strings.history.title, 'time', () => HistoryScreen],
-  ['Account', strings.account.title, 'person', () => AccountScreen],
+  ['Home', strings.home.title, 'home', () => require('../screens/HomeScreen').default],
+  ['Vehicles', strings.vehicles.title, 'car', () => require('../screens/VehiclesScreen').default],
+  ['History', strings.history.title, 'time', () => require('../screens/HistoryScreen').default],
+  ['Account', strings.account.title, 'person', () => require('../screens/AccountScreen').default],
 ];
 
 // Tabs stay mounted. Only the one in front sets the status bar, or can be reached on the web.
