@@ -1,15 +1,24 @@
 import { expect, test } from './support/fixtures.js';
 import { setTextSize } from './support/scenes.js';
 
+// The shield lifts by a CSS animation. Holding it keeps a slow machine from stretching the moment.
+async function inOneMoment(page, act) {
+  const devTools = await page.context().newCDPSession(page);
+  await devTools.send('Animation.setPlaybackRate', { playbackRate: 0 });
+  await act();
+  await devTools.send('Animation.setPlaybackRate', { playbackRate: 1 });
+}
+
 // Taps a control, and then the same place again once the screen has changed under the finger.
 async function doubleTap(page, control) {
   await control.hover();
-  await page.mouse.down();
-  await page.mouse.up();
-  await page.waitForTimeout(150);
-  await page.mouse.down();
-  await page.mouse.up();
-  await page.waitForTimeout(300);
+  await inOneMoment(page, async () => {
+    for (let tap = 0; tap < 2; tap++) {
+      await page.mouse.down();
+      await page.mouse.up();
+      await page.waitForTimeout(250);
+    }
+  });
 }
 
 for (const [width, height, textSize] of [
@@ -71,8 +80,10 @@ test('a card that has just moved ignores taps', async ({ phone, page, server }) 
   await sam.declare(sam.vehicles);
   await phone.open(sam);
   const { x, y } = await phone.button('Cancel').boundingBox();
-  await phone.card(sam.vehicles[1]).click();
-  await page.mouse.click(x + 20, y + 20);
+  await inOneMoment(page, async () => {
+    await phone.card(sam.vehicles[1]).click();
+    await page.mouse.click(x + 20, y + 20);
+  });
   await expect(phone.card(sam.vehicles[1])).toContainText('Cancel');
   await expect(phone.sheet).toBeHidden();
   await phone.tap('Cancel');
