@@ -17,7 +17,11 @@ test('at 200% text the digits grow, and still fit a narrow phone', async () => {
   const usual = useWindowDimensions();
   useWindowDimensions.mockReturnValue({ width: 320, height: 568, fontScale: 2 });
   await openOnDeclaration('09:00');
-  expect(screen.getByTestId('countdown')).toHaveStyle({ width: 242, fontSize: 64 });
+  expect(screen.getByTestId('countdown')).toHaveStyle({
+    width: 282,
+    marginHorizontal: -20,
+    fontSize: 64,
+  });
   useWindowDimensions.mockReturnValue(usual);
 });
 

@@ -4,7 +4,7 @@ import { useServerNow } from '../../hooks/useServerNow';
 import styles from '../../styles/Card.styles';
 import { countdownDigits, nextStep } from '../../utils/format';
 
-// Widths of bold tabular characters, in ems, with a little to spare for wide system fonts.
+// Widths of bold tabular characters, in ems.
 const emsOf = (digits) => [...digits].reduce((sum, mark) => sum + (mark === ':' ? 0.34 : 0.62), 0);
 
 /**
@@ -23,14 +23,17 @@ export default function Digits({
   const digits = countdownDigits(countdown.to - shownUntil, countdown.withHours);
   const fontSize = Math.floor(Math.min(maxSize, room / emsOf(digits)));
   // A fixed box spares the rest of the screen a new layout every second.
-  const width = Math.ceil(fontSize * emsOf(digits));
+  // It overhangs at each side, so that a wider system font is not cut short.
+  const overhang = Math.ceil(fontSize * 0.3);
+  const width = Math.ceil(fontSize * emsOf(digits)) + 2 * overhang;
   const height = Math.ceil(fontSize * 1.2);
+  const box = { width, height, lineHeight: height, marginHorizontal: -overhang };
   return (
     <Text
       testID="countdown"
       allowFontScaling={false}
       numberOfLines={1}
-      style={[styles.digits, { fontSize, color, width, height, lineHeight: height }]}
+      style={[styles.digits, { fontSize, color }, box]}
     >
       {digits}
     </Text>
