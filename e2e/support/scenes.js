@@ -27,7 +27,7 @@ const home =
     await setTime(at(time));
     await before?.(sam, declared, server);
     await phone.open(sam);
-    await after?.(phone, sam);
+    await after?.(phone, server);
   };
 
 const goOffline = async (phone) => {
@@ -41,9 +41,12 @@ async function relaunchUnanswered(phone) {
 }
 const pastTheStart = (time) =>
   home('08:14', {
-    async after(phone) {
+    async after(phone, server) {
       await phone.page.route('**/home', () => {});
-      await phone.page.clock.setFixedTime(at(time));
+      await server.setClock(at(time));
+      // The phone's clock may be anywhere, so it is moved on by as much as the server's.
+      const ahead = Date.parse(at(time)) - Date.parse(at('08:14')) + 500;
+      await phone.page.clock.setFixedTime((await phone.page.evaluate(() => Date.now())) + ahead);
       await phone.page.clock.runFor(1000);
       await phone
         .text(/STARTING|Not confirmed since/)
