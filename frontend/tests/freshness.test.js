@@ -1,7 +1,7 @@
 import { MINUTE, SECOND } from '@hov-declare/core/limits';
 import { act, screen } from '@testing-library/react-native';
 import { addNetworkStateListener } from 'expo-network';
-import { RefreshControl } from 'react-native';
+import { FlatList, RefreshControl } from 'react-native';
 import {
   at,
   button,
@@ -12,6 +12,7 @@ import {
   openOnDeclaration,
   openTab,
   pass,
+  pause,
   setAppState,
   setClocks,
   signIn,
@@ -180,6 +181,20 @@ test("History's Try again asks for the page that failed, not the next one", asyn
   const reads = countReads(/^get \/declarations$/);
   await tap('Try again');
   expect(reads.map(({ query }) => query.cursor)).toEqual([undefined]);
+});
+
+test("a read of Home does not drop History's next page", async () => {
+  const sam = await commuter();
+  for (let count = 0; count < 30; count++) await cancelElsewhere(sam, await sam.declare());
+  await launch();
+  await signIn(sam);
+  await openTab('History');
+  const list = () => screen.UNSAFE_getByType(FlatList).props;
+  intercept(/^get \/declarations$/, (deliver) => pause(5 * SECOND).then(deliver));
+  await act(async () => void list().onEndReached());
+  await awayUntil('08:01');
+  await pass(5 * SECOND);
+  expect(list().data).toHaveLength(30);
 });
 
 test('Account shows a name that another phone changed', async () => {

@@ -21,7 +21,8 @@ export function useHistory({ plate, plateState, month }) {
 
   const load = useCallback(
     async (cursor) => {
-      if (cursor && cursor === latest.current.cursor) return;
+      // The list asks for its next page only once, so nothing may overtake that.
+      if (latest.current.cursor) return;
       const request = (latest.current = { cursor });
       const page = await api
         .history({ plate, plateState, month, cursor })

@@ -1,7 +1,7 @@
 import { statusAt } from '@hov-declare/core/declaration';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { RefreshControl } from 'react-native';
+import { FlatList, RefreshControl } from 'react-native';
 import { useAction } from '../../hooks/useAction';
 import { useHistory } from '../../hooks/useHistory';
 import { useConnection, useProgram, useUserData } from '../../hooks/useUserData';
@@ -12,7 +12,6 @@ import AppText from '../common/AppText';
 import Placeholder, { NotLoaded } from '../common/Placeholder';
 import Row from '../common/Row';
 import StatusBadge from '../common/StatusBadge';
-import VirtualList from './VirtualList';
 
 const words = strings.history;
 
@@ -57,7 +56,7 @@ export default function HistoryList({ filters, header }) {
     />
   );
   return (
-    <VirtualList
+    <FlatList
       data={isReady ? items : []}
       renderItem={({ item }) => <PastDeclaration declaration={item} corridor={corridor} />}
       initialNumToRender={8}
