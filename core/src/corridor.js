@@ -8,6 +8,8 @@ const WALL_FORMAT = 'YYYY-MM-DD[T]HH:mm';
 const DAYS_REMEMBERED = 4000;
 const NEARBY_DAYS = { '-1': 'yesterday', 0: 'today', 1: 'tomorrow' };
 
+const upToSecond = (instant) => Math.ceil(instant / SECOND) * SECOND;
+
 // dayjs's timezone plugin gives Invalid Date under Hermes, so offsets come from Intl's digits.
 function offsetReader(timeZone) {
   const digits = new Intl.DateTimeFormat('en-US', {
@@ -74,7 +76,7 @@ export function createCorridor({ timeZone, zoneNames }) {
   const clock = (instant) => format(instant, 'h:mm A');
   const exactClock = (instant) => format(instant, 'h:mm:ss A');
   const startClock = (instant) => {
-    const shown = Math.ceil(instant / SECOND) * SECOND;
+    const shown = upToSecond(instant);
     return shown % MINUTE === 0 ? clock(shown) : exactClock(shown);
   };
   const zone = (instant) => {
@@ -97,6 +99,8 @@ export function createCorridor({ timeZone, zoneNames }) {
     exactClock,
     /** "8:15 AM", or "8:15:20 AM". It rounds up, so that a start never overstates cover. */
     startClock,
+    /** As `startClock`, always with its seconds. */
+    exactStartClock: (instant) => exactClock(upToSecond(instant)),
     /** "EST" */
     zone,
     /** "today", "tomorrow", "yesterday" or "Mon, Mar 15" */

@@ -1,4 +1,4 @@
-import { liveUntil, statusAt } from '@hov-declare/core/declaration';
+import { isLive as isStillLive, statusAt } from '@hov-declare/core/declaration';
 import { isVerified } from '@hov-declare/core/vehicle';
 import strings from '../i18n/strings';
 import { minutesUntil, spokenDuration } from './format';
@@ -51,7 +51,7 @@ function sentenceFor({ plate, nickname }, card, now) {
  */
 export function describeCard(vehicle, declaration, context) {
   const { home, now, corridor, canWrite } = context;
-  const isLive = Boolean(declaration) && now < liveUntil(declaration);
+  const isLive = Boolean(declaration) && isStillLive(declaration, now);
   const isActive = isLive && statusAt(declaration, now) === 'active';
   const freshness = freshnessAt(
     now,

@@ -1,5 +1,5 @@
 import { isLive, statusAt } from '@hov-declare/core/declaration';
-import { MINUTE, SECOND } from '@hov-declare/core/limits';
+import { MINUTE } from '@hov-declare/core/limits';
 import { unverifiedReason } from '@hov-declare/core/vehicle';
 import strings from '../i18n/strings';
 import { describeCard } from './cardState';
@@ -24,7 +24,7 @@ function eventsOf(declaration, status, { now, corridor }) {
     event(createdAt, words.declared),
     status !== 'cancelled' &&
       event(startAt, hasStarted ? words.started : words.starts, {
-        time: corridor.exactClock(Math.ceil(startAt / SECOND) * SECOND),
+        time: corridor.exactStartClock(startAt),
         isAhead: !hasStarted,
       }),
     ...extensions.map(({ at, oldEndAt, newEndAt }) =>

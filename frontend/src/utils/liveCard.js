@@ -20,7 +20,7 @@ import {
 const words = strings.card;
 const QUICK_MINUTES = [15, 30, 60];
 
-/** How long before extending closes that the card warns of it. */
+/** How long before extending closes that the card, and a reminder, warn of it. */
 export const DEADLINE_WARNING = 10 * MINUTE;
 
 function waitLabel(startAt, now) {

@@ -8,9 +8,9 @@ import { MINUTE } from '@hov-declare/core/limits';
 import { isVerified } from '@hov-declare/core/vehicle';
 import words from '../i18n/reminders';
 import { platesOf } from './format';
+import { DEADLINE_WARNING } from './liveCard';
 
 const START_NOTICE = 20 * MINUTE;
-const DEADLINE_NOTICE = 10 * MINUTE;
 
 function startReminder(declaration, corridor) {
   const at = declaration.startAt - START_NOTICE;
@@ -24,7 +24,7 @@ function startReminder(declaration, corridor) {
 
 function extendReminder(declaration, corridor, vehicles) {
   const deadline = extendDeadline(declaration);
-  const at = deadline - DEADLINE_NOTICE;
+  const at = deadline - DEADLINE_WARNING;
   const isAllVerified = declaration.vehicles.every(({ id }) =>
     vehicles.some((vehicle) => vehicle.id === id && isVerified(vehicle)),
   );
