@@ -114,6 +114,11 @@ test.each([
     `${SUSPENDED} | Declaration HOV ON, Remaining 1:15:00, Ends 10:15 AM | tollWebsite cancel`,
   ],
   [
+    'rejected, and cancelled while active',
+    { vehicle: suspended(VAN), declaration: cancel(MORNING, at('09:00')), now: at('09:01') },
+    `${SUSPENDED} | Declaration HOV ON, Remaining 0:14:00, Ends 9:15 AM | [Cancelled / Keep 3 or more aboard until 9:15 AM.] | tollWebsite`,
+  ],
+  [
     'rejected while pending',
     { vehicle: suspended(VAN), now: at('08:05') },
     `${SUSPENDED} | Declaration PENDING, Starts 8:15 AM, Ends 10:15 AM | tollWebsite cancel`,

@@ -31,7 +31,7 @@ async function lockClaims(locked, transponderNumber, lockedIds = []) {
 
 // The words are stored, so they name a date and never "tomorrow".
 function cancellationNote(corridor, { startAt, vehicles }, lostId) {
-  const start = `${corridor.date(startAt)}, ${corridor.clock(startAt)} ${corridor.zone(startAt)}`;
+  const start = `${corridor.date(startAt)}, ${corridor.startClock(startAt)} ${corridor.zone(startAt)}`;
   const others = vehicles.filter(({ id }) => id !== lostId).map(({ plate }) => plate);
   const also = others.length > 0 ? `, for ${others.join(' and ')} too` : '';
   return `Your declaration for ${start} was cancelled${also}.`;

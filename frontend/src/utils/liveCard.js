@@ -124,7 +124,7 @@ const CARDS = {
 };
 
 // The problem leads, and the declaration's status and times stay in sight under it.
-function withProblem({ status, summary, countdown }, vehicle, { state, start, end }) {
+function withProblem({ status, summary, countdown, band }, vehicle, { state, start, end }) {
   const reason = unverifiedReason(vehicle);
   return {
     look: 'problem',
@@ -140,6 +140,7 @@ function withProblem({ status, summary, countdown }, vehicle, { state, start, en
         : { label: words.startsAt, value: start, isSpoken: true },
       { label: words.endsAt, value: end, isSpoken: true },
     ],
+    band: band?.kind === 'cancelled' ? band : undefined,
     summary: `${status}\n${summary}`,
     warning: reason,
     actions: { tollWebsite: true, cancel: true },
