@@ -1,8 +1,10 @@
 import { after, before, beforeEach, describe } from 'node:test';
+import { createDemoClock } from '@hov-declare/core/demo/clock';
 import { createStandIn } from '@hov-declare/core/standIn/api';
 import { buildApp } from '../../src/app.js';
 import { readConfig } from '../../src/config.js';
 import { openService } from '../../src/service.js';
+import { openStore } from '../../src/store/index.js';
 import { createTollProgram } from '../../src/toll/program.js';
 import { STORES } from './databases.js';
 import { at, BACK_OFFICE_KEY, createWorld } from './world.js';
@@ -65,12 +67,21 @@ function suiteOver(name, open, defineTests) {
 /** Makes the toll program fail, when set as `world.tollOverride`. */
 export const tollOutage = () => Promise.reject(new Error('The toll program is down'));
 
+// The demo dates its samples by its clock. Left at the real time, they could fall in a test's day.
+async function dateTheSamples(settings) {
+  const store = await openStore(readConfig(settings).database);
+  await createDemoClock(store).set({ now: Date.parse('2026-12-20T17:00:00Z'), frozen: true });
+  await store.close();
+}
+
 /** Runs a suite against the server on each store. */
 export function onEachStore(title, defineTests) {
   for (const [store, createDatabase] of Object.entries(STORES)) {
     const open = async (createToll) => {
       const database = await createDatabase();
-      const server = await injectable({ ...DEMO_SETTINGS, ...database.settings }, createToll);
+      const settings = { ...DEMO_SETTINGS, ...database.settings };
+      await dateTheSamples(settings);
+      const server = await injectable(settings, createToll);
       return { ...server, database, close: () => server.app.close().then(database.drop) };
     };
     suiteOver(`${title} on ${store}`, open, defineTests);
